@@ -1,0 +1,2 @@
+export const PDF_ENDPOINT = '/__pdf';
+export const PAGE_COUNT_HEADER = 'X-Page-Count';
