@@ -1,0 +1,71 @@
+"""Phone numbers by shape. Numbering plans are not checked, since a mistyped number is private too."""
+
+import re
+from collections.abc import Iterator
+
+from proofline.analysis.redaction.vocabulary import build_alternation
+
+_YEAR = r"(?:19|20)\d\d"
+_SEPARATOR = r"(?: ?[-.·/] ?| {1,2})"
+_START = r"(?<![\d$€£¥₹])(?<!\d[.,])"
+_END = r"(?![\d%]|[.,]\d{1,3}(?!\d))"
+_EXTENSION = r"(?:[ ,;]{0,2}\(?(?:extension|extn|ext|ramal|poste|x|#)[.:=]? ?\d{1,6}(?!\d))?"
+_FOLLOWING_DATE = rf" (?:- )?(?:{_YEAR} ?- ?(?:{_YEAR}|present)|\d\d?/{_YEAR})(?!\d)"
+_NEXT_DIGIT = rf"(?:(?!{_FOLLOWING_DATE})(?:\)?{_SEPARATOR}?\(?)\d)"
+
+_NORTH_AMERICAN = (
+    rf"(?:\+? ?(?:00)?1{_SEPARATOR}?)?"
+    rf"(?:\( ?\d{{3}} ?\){_SEPARATOR}?|[2-9]\d\d{_SEPARATOR}?)\d{{3}}(?:{_SEPARATOR}|-\n)?\d{{4}}"
+)
+_INTERNATIONAL = rf"\(?(?:\+ ?\(?|00 ?)[1-9]{_NEXT_DIGIT}{{7,14}}"
+_TRUNK_PREFIXED = rf"\(?0(?![.,]){_NEXT_DIGIT}{{8,13}}"
+_AREA_CODE = rf"(?:\d{{1,3}} )?\((?!{_YEAR})\d{{2,4}}\){_NEXT_DIGIT}{{7,9}}"
+_INDIAN = r"(?:91[ -])?(?!\d\d000)\d{5}[ -](?!\d\d000)\d{5}"
+_CHINESE = rf"(?:86[ -])?1\d\d[ .-](?!{_YEAR}.{_YEAR})\d{{4}}[ .-]\d{{4}}"
+_BRAZILIAN = rf"(?:55 )?\d\d[ -](?!{_YEAR}.{_YEAR})(?:9 ?)?\d{{4}}[ -]\d{{4}}"
+_UNSEPARATED = r"\d{10,13}"
+# A range such as 500-1000 or 2019-2021 has round or year-like ends.
+_LOCAL = rf"(?<![\w-])(?!{_YEAR}|\d+00?-\d+00\b)(?:[2-9]\d{{2,3}}|9\d{{4}})-\d{{4}}(?!-)"
+_SHAPES = (
+    _NORTH_AMERICAN,
+    _INTERNATIONAL,
+    _TRUNK_PREFIXED,
+    _AREA_CODE,
+    _INDIAN,
+    _CHINESE,
+    _BRAZILIAN,
+    _UNSEPARATED,
+    _LOCAL,
+)
+_PHONE = re.compile(rf"{_START}(?! )(?:{'|'.join(_SHAPES)}){_END}{_EXTENSION}", re.IGNORECASE)
+
+_PHONE_LABEL = (
+    rf"(?:(?<![a-z]){build_alternation('phone_labels')}(?: me| us| no| number)?(?: at| on| is)?"
+    r"|(?<![a-z])[mtpc](?=[:.]))[ .:#)-]{0,4}"
+)
+_LABELLED_PHONE = re.compile(
+    rf"{_PHONE_LABEL}(?P<number>(?!{_YEAR} ?- ?{_YEAR})\(?\d{_NEXT_DIGIT}{{6,12}}{_END}{_EXTENSION})",
+    re.IGNORECASE,
+)
+_DATE = re.compile(rf"\(?\d\d?[./-](?:\d\d?[./-])?{_YEAR}(?!\d)|0\d[./]\d\d ?- ?\d\d[./]\d\d$")
+_ROUND_AMOUNT = re.compile(r"\+?\d{1,3}(?:[ .]\d{3})*[ .]000$|\d+00000$")
+_IDENTIFIER_LABEL = re.compile(
+    rf"(?:\b{build_alternation('identifier_labels')}(?: no| number)?[ .:#-]{{0,3}}|[$€£¥₹] )$",
+    re.IGNORECASE,
+)
+_LABEL_DISTANCE = 24
+
+
+def find_phone_spans(text: str) -> Iterator[tuple[int, int]]:
+    for match in _PHONE.finditer(text):
+        label_start = max(match.start() - _LABEL_DISTANCE, 0)
+        is_identifier = _IDENTIFIER_LABEL.search(text, label_start, match.start())
+        if not is_identifier and not _is_date_or_amount(match[0]):
+            yield match.span()
+    for match in _LABELLED_PHONE.finditer(text):
+        if not _is_date_or_amount(match["number"]):
+            yield match.span("number")
+
+
+def _is_date_or_amount(number: str) -> bool:
+    return bool(_DATE.match(number) or _ROUND_AMOUNT.match(number))

@@ -1,0 +1,24 @@
+"""The word lists of data/vocabulary.toml, and the pattern parts that the finders share."""
+
+import re
+import tomllib
+from importlib.resources import files
+
+_LISTS = tomllib.loads(files(__package__).joinpath("data/vocabulary.toml").read_text("utf-8"))
+
+
+def get_words(list_name: str) -> frozenset[str]:
+    return frozenset(_LISTS[list_name].split())
+
+
+def build_alternation(list_name: str) -> str:
+    words = sorted(get_words(list_name), key=lambda word: (-len(word), word))
+    return f"(?:{'|'.join(map(re.escape, words))})"
+
+
+# These scripts put no space between a sentence and an address.
+UNSPACED_SCRIPTS = r"\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af"
+WORD_CHARACTER = rf"(?:[^\W{UNSPACED_SCRIPTS}]|[\u0300-\u036f])"
+DOMAIN_LABEL = rf"{WORD_CHARACTER}++(?:-++{WORD_CHARACTER}++)*+"
+TOP_LEVEL_DOMAIN = rf"{build_alternation('top_level_domains')}(?!{WORD_CHARACTER})"
+BRACKETED_DOT = r" ?[\[({<] ?(?:dot|punkt|ponto|punto|point|\.) ?[\])}>] ?"
