@@ -1,0 +1,10 @@
+"""Input limits. A request past one of them is refused with an error that names it."""
+
+MAX_RESUME_BYTES = 5 * 1024 * 1024
+MAX_REQUEST_BYTES = MAX_RESUME_BYTES + 64 * 1024
+MAX_PASTED_CHARACTERS = 50_000
+MAX_LINE_CHARACTERS = 1_000
+MAX_NAME_CHARACTERS = 200
+MAX_JOBS = 60
+MAX_FACTS = 600
+MAX_NOTE_CHARACTERS = 200

@@ -1,0 +1,43 @@
+from typing import Annotated, Literal
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+RequiredText = Annotated[str, Field(min_length=1)]
+
+
+class Settings(BaseSettings):
+    """Configuration, read from environment variables of the same names in upper case."""
+
+    model_config = SettingsConfigDict(
+        env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
+
+    database_url: RequiredText
+    database_pool_size: int = 20
+    redis_url: RequiredText
+    redis_key_prefix: str = "proofline:"
+
+    secret_key: Annotated[SecretStr, Field(min_length=32)]
+    session_lifetime_days: int = 90
+    rate_limit_multiplier: Annotated[int, Field(ge=1)] = 1
+
+    smtp_host: RequiredText
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: RequiredText
+
+    llm_base_url: RequiredText
+    llm_model: RequiredText
+    llm_api_key: SecretStr | None = None
+    llm_provider_name: RequiredText
+    llm_response_format: Literal["json_schema", "json_object"] = "json_schema"
+    llm_token_limit_parameter: Literal["max_completion_tokens", "max_tokens"] = (
+        "max_completion_tokens"
+    )
+    llm_token_limit: int = 16_000
+
+    draft_cancel_window_seconds: float = 3
+    draft_deadline_seconds: float = 180

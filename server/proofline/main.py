@@ -1,0 +1,19 @@
+"""Production entry point: `uvicorn proofline.main:app` and `celery -A proofline.main:worker`."""
+
+from proofline.api import create_app
+from proofline.core.logging import configure_logging
+from proofline.core.settings import Settings
+from proofline.integrations.mail import SmtpMailer
+from proofline.runtime import Integrations, create_runtime
+from proofline.worker import create_worker
+
+configure_logging()
+settings = Settings()
+runtime = create_runtime(
+    settings,
+    Integrations(
+        mailer=SmtpMailer(settings),
+    ),
+)
+app = create_app(runtime)
+worker = create_worker(runtime)

@@ -1,0 +1,58 @@
+from datetime import datetime
+from enum import StrEnum, auto
+
+from sqlalchemy import String
+from sqlalchemy.orm import Mapped, mapped_column
+
+from proofline.models.base import (
+    Base,
+    CreationTime,
+    NameColumn,
+    OwnedModel,
+    PrimaryKey,
+    generate_id,
+)
+
+FREE_SEARCH_COUNT = 5
+
+
+class Appearance(StrEnum):
+    SYSTEM = auto()
+    LIGHT = auto()
+    DARK = auto()
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[PrimaryKey]
+    email: Mapped[str] = mapped_column(String(254), unique=True)
+    school: Mapped[NameColumn] = mapped_column(default="")
+    target_titles: Mapped[list[str]] = mapped_column(default=list)
+    target_cities: Mapped[list[str]] = mapped_column(default=list)
+    free_searches_left: Mapped[int] = mapped_column(default=FREE_SEARCH_COUNT)
+    paid_searches_left: Mapped[int] = mapped_column(default=0)
+    appearance: Mapped[Appearance] = mapped_column(default=Appearance.SYSTEM)
+    is_onboarded: Mapped[bool] = mapped_column(default=False)
+    # Consent covers one model provider, so a change of provider asks again.
+    consented_provider: Mapped[str | None]
+    # Store purchases are bound to this random value, which a recreated account does not share.
+    account_token: Mapped[str] = mapped_column(String(36), default=generate_id)
+    created_at: Mapped[CreationTime]
+
+
+class AuthSession(OwnedModel):
+    """One signed-in device. Deleting the row revokes its bearer token."""
+
+    __tablename__ = "auth_sessions"
+
+    created_at: Mapped[CreationTime]
+
+
+class SignInCode(Base):
+    __tablename__ = "sign_in_codes"
+
+    email: Mapped[str] = mapped_column(String(254), primary_key=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
