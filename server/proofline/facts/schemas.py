@@ -1,5 +1,15 @@
-from proofline.core.schemas import ApiModel, Id, LineText, OptionalName, PartialDate
+from typing import Annotated
+
+from pydantic import Field
+
+from proofline.core.limits import MAX_FACTS, MAX_JOBS
+from proofline.core.schemas import ApiModel, Id, LineText, OptionalName, PartialDate, PastedText
 from proofline.models.facts import FactSource, JobKind
+
+MAX_LINKS = 10
+
+SortIndex = Annotated[int, Field(ge=0, lt=2**30)]
+Ids = Annotated[list[Id], Field(max_length=MAX_FACTS + 2 * MAX_JOBS)]
 
 
 class FactItem(ApiModel):
@@ -8,6 +18,7 @@ class FactItem(ApiModel):
     source: FactSource = FactSource.MANUAL
     confirmed: bool
     is_on_resume: bool = True
+    sort_index: SortIndex | None = None
 
 
 class ProfileCard(ApiModel):
@@ -15,7 +26,7 @@ class ProfileCard(ApiModel):
     email: OptionalName = ""
     phone: OptionalName = ""
     city: OptionalName = ""
-    links: list[OptionalName] = []
+    links: Annotated[list[OptionalName], Field(max_length=MAX_LINKS)] = []
     confirmed: bool
 
 
@@ -24,9 +35,9 @@ class EntryCard(ApiModel):
     location: OptionalName = ""
     start_date: PartialDate | None = None
     end_date: PartialDate | None = None
-    sort_index: int = 0
+    sort_index: SortIndex | None = None
     confirmed: bool
-    facts: list[FactItem]
+    facts: list[FactItem] = []
 
 
 class JobCard(EntryCard):
@@ -49,10 +60,29 @@ class FactBaseResponse(ApiModel):
 
 
 class FactBaseUpdate(ApiModel):
-    """Each card that is present is created or replaced whole. The app generates new ids."""
+    """Creates or updates each listed card and fact. The app generates new ids.
+
+    An omitted fact is kept, so a stale card cannot drop one; only `deletedIds` deletes. A fact that
+    is listed under another card moves there. `sortIndex` sets the position of a new row only;
+    `orderedIds` reorders existing ones.
+    """
 
     profile: ProfileCard | None = None
     jobs: list[JobCard] = []
     education: list[EducationCard] = []
-    additional: list[FactItem] | None = None
-    other_lines: list[FactItem] | None = None
+    additional: list[FactItem] = []
+    other_lines: list[FactItem] = []
+    deleted_ids: Ids = []
+    ordered_ids: Ids = []
+
+
+class ResumeText(ApiModel):
+    text: PastedText
+
+
+class ResumeImportResponse(ApiModel):
+    """`differences` lists contact values and headings that were not applied over saved ones."""
+
+    fact_base: FactBaseResponse
+    added_count: int
+    differences: list[str]

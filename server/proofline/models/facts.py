@@ -70,6 +70,8 @@ class Fact(OwnedModel):
         String(36), ForeignKey("education.id", ondelete="CASCADE")
     )
     text: Mapped[str]
+    # The resume's wording, so that a second upload does not propose it again after an edit.
+    parsed_text: Mapped[str | None]
     source: Mapped[FactSource]
     confirmed: Mapped[bool] = mapped_column(default=False)
     # False for evidence that is not a bullet, such as an answer: it prints only when a draft

@@ -1,0 +1,238 @@
+"""Adds a parsed resume to the fact base as unconfirmed rows, without changing saved values."""
+
+import itertools
+import re
+import textwrap
+import unicodedata
+from collections.abc import Iterable, Sequence
+
+from sqlalchemy.orm import Session
+
+from proofline.analysis.resumes.models import (
+    ParsedContact,
+    ParsedEducation,
+    ParsedJob,
+    ParsedResume,
+)
+from proofline.core.limits import MAX_LINE_CHARACTERS, MAX_NAME_CHARACTERS
+from proofline.facts.fact_base import (
+    Entry,
+    build_fact_base_response,
+    enforce_row_limits,
+    insert_entries_by_date,
+    load_fact_base,
+)
+from proofline.facts.schemas import MAX_LINKS, ResumeImportResponse
+from proofline.models.base import generate_id
+from proofline.models.facts import Education, Fact, FactSource, Job, JobKind, Profile
+
+CONTACT_FIELDS = ("full_name", "email", "phone", "city")
+# Symbols such as % and + are kept because they change a claim's meaning.
+COMPARED_TOKEN = re.compile(r"\d+(?:\.\d+)?|[^\W\d]+|[%$€£+#]")
+
+
+def import_resume(session: Session, *, user_id: str, resume: ParsedResume) -> ResumeImportResponse:
+    """Store what `resume` adds. The caller holds the user lock."""
+    return _ResumeImporter(session, user_id).import_resume(resume)
+
+
+class _ResumeImporter:
+    def __init__(self, session: Session, user_id: str) -> None:
+        self.session = session
+        self.user_id = user_id
+        self.saved = load_fact_base(session, user_id=user_id)
+        self.saved_keys = {
+            _build_comparison_key(text)
+            for fact in self.saved.facts
+            for text in (fact.text, fact.parsed_text)
+            if text
+        }
+        self.next_fact_indexes = itertools.count(self.saved.get_next_fact_index())
+        self.new_facts: list[Fact] = []
+        self.overflow_lines: list[str] = []
+        self.differences: list[str] = []
+
+    def import_resume(self, resume: ParsedResume) -> ResumeImportResponse:
+        enforce_row_limits(
+            job_count=len(resume.jobs), education_count=len(resume.education), fact_count=0
+        )
+        self.import_contact(resume.contact)
+        new_jobs = self.import_entries(
+            self.saved.jobs, [(self.build_job(job), job.bullets) for job in resume.jobs]
+        )
+        new_education = self.import_entries(
+            self.saved.education,
+            [(self.build_education(entry), entry.bullets) for entry in resume.education],
+        )
+        self.add_facts(self.exclude_saved_lines(resume.additional))
+        other_lines = self.exclude_saved_lines([*self.overflow_lines, *resume.other_lines])
+        self.add_facts(other_lines, is_unassigned=True)
+        enforce_row_limits(
+            job_count=len(self.saved.jobs) + len(new_jobs),
+            education_count=len(self.saved.education) + len(new_education),
+            fact_count=len(self.saved.facts) + len(self.new_facts),
+        )
+
+        # The models declare no relationships, so entries must be inserted before their facts.
+        self.session.add_all([*new_jobs, *new_education])
+        self.session.flush()
+        self.session.add_all(self.new_facts)
+        self.session.flush()
+        return ResumeImportResponse(
+            fact_base=build_fact_base_response(load_fact_base(self.session, user_id=self.user_id)),
+            added_count=len(new_jobs) + len(new_education) + len(self.new_facts),
+            differences=self.differences,
+        )
+
+    def import_contact(self, contact: ParsedContact) -> None:
+        """Fill the empty fields of an unconfirmed profile. Any other new value is a difference."""
+        profile = self.saved.profile or Profile(user_id=self.user_id, links=[])
+        self.session.add(profile)
+        for name in CONTACT_FIELDS:
+            value = self.limit_field(getattr(contact, name))
+            saved_value = getattr(profile, name) or ""
+            if not saved_value and not profile.confirmed:
+                setattr(profile, name, value)
+            elif value and _build_comparison_key(value) != _build_comparison_key(saved_value):
+                self.differences.append(value)
+
+        links = [link for link in contact.links if self.limit_field(link)]
+        if profile.links or profile.confirmed:
+            self.differences.extend(link for link in links if link not in profile.links)
+        else:
+            profile.links = links[:MAX_LINKS]
+            self.overflow_lines.extend(links[MAX_LINKS:])
+
+    def build_job(self, job: ParsedJob) -> Job:
+        return Job(
+            kind=JobKind(job.kind),
+            employer=self.limit_field(job.employer),
+            title=self.limit_field(job.title),
+            **self.build_entry_values(job),
+        )
+
+    def build_education(self, education: ParsedEducation) -> Education:
+        return Education(
+            school=self.limit_field(education.school),
+            degree=self.limit_field(education.degree),
+            **self.build_entry_values(education),
+        )
+
+    def build_entry_values(self, entry: ParsedJob | ParsedEducation) -> dict[str, str | None]:
+        return {
+            "id": generate_id(),
+            "user_id": self.user_id,
+            "location": self.limit_field(entry.location),
+            "start_date": entry.start_date,
+            "end_date": entry.end_date,
+        }
+
+    def limit_field(self, value: str | None) -> str:
+        """Return `value` if it fits a name column. Otherwise move it to "Other lines"."""
+        if value and len(value) > MAX_NAME_CHARACTERS:
+            self.overflow_lines.append(value)
+            return ""
+        return value or ""
+
+    def import_entries(
+        self, saved_entries: Sequence[Entry], parsed_entries: Sequence[tuple[Entry, list[str]]]
+    ) -> list[Entry]:
+        """Add each entry's new bullets, and return the entries that match no saved entry."""
+        new_entries: list[Entry] = []
+        for entry, bullets in parsed_entries:
+            has_saved_bullet = any(
+                _build_comparison_key(line) in self.saved_keys for line in bullets
+            )
+            match = _find_matching_entry(entry, saved_entries, has_saved_bullet=has_saved_bullet)
+            if match is None:
+                new_entries.append(entry)
+                self.add_facts(_split_long_lines(bullets), entry=entry)
+                continue
+            self.add_facts(self.exclude_saved_lines(bullets), entry=match)
+            if _build_heading_keys(entry) != _build_heading_keys(match) or _has_new_dates(
+                entry, match
+            ):
+                self.differences.append(_format_heading(entry))
+        insert_entries_by_date(saved_entries, new_entries)
+        return new_entries
+
+    def exclude_saved_lines(self, lines: Iterable[str]) -> list[str]:
+        return [
+            line
+            for line in _split_long_lines(lines)
+            if _build_comparison_key(line) not in self.saved_keys
+        ]
+
+    def add_facts(
+        self,
+        lines: Iterable[str],
+        *,
+        entry: Job | Education | None = None,
+        is_unassigned: bool = False,
+    ) -> None:
+        self.new_facts.extend(
+            Fact(
+                id=generate_id(),
+                user_id=self.user_id,
+                job_id=entry.id if isinstance(entry, Job) else None,
+                education_id=entry.id if isinstance(entry, Education) else None,
+                text=line,
+                parsed_text=line,
+                source=FactSource.RESUME,
+                is_unassigned=is_unassigned,
+                sort_index=next(self.next_fact_indexes),
+            )
+            for line in lines
+        )
+
+
+def _split_long_lines(lines: Iterable[str]) -> list[str]:
+    return [
+        part
+        for line in lines
+        for part in textwrap.wrap(line, MAX_LINE_CHARACTERS, break_on_hyphens=False)
+    ]
+
+
+def _build_comparison_key(text: str) -> str:
+    """Ignore the case, spacing and punctuation that differ between exports of one resume."""
+    return " ".join(COMPARED_TOKEN.findall(unicodedata.normalize("NFKC", text).casefold()))
+
+
+def _get_heading(entry: Job | Education) -> tuple[str, str]:
+    return (entry.employer, entry.title) if isinstance(entry, Job) else (entry.school, entry.degree)
+
+
+def _build_heading_keys(entry: Job | Education) -> set[str]:
+    """The keys are unordered because the user may have swapped employer and title."""
+    return {_build_comparison_key(value) for value in _get_heading(entry) if value}
+
+
+def _get_year(entry: Job | Education) -> str:
+    date = entry.start_date if isinstance(entry, Job) else entry.end_date
+    return (date or "")[:4]
+
+
+def _find_matching_entry(
+    entry: Entry, saved_entries: Sequence[Entry], *, has_saved_bullet: bool
+) -> Entry | None:
+    """Match on heading and year, or on half of the heading if the bullets show the same entry."""
+    keys, year = _build_heading_keys(entry), _get_year(entry)
+    for saved in saved_entries:
+        saved_year = _get_year(saved)
+        if _build_heading_keys(saved) == keys and (year == saved_year or not (year and saved_year)):
+            return saved
+    for saved in saved_entries:
+        if has_saved_bullet and _build_heading_keys(saved) & keys and _get_year(saved) == year:
+            return saved
+    return None
+
+
+def _has_new_dates(entry: Entry, saved: Entry) -> bool:
+    date_pairs = [(entry.start_date, saved.start_date), (entry.end_date, saved.end_date)]
+    return any(date and not (saved_date or "").startswith(date) for date, saved_date in date_pairs)
+
+
+def _format_heading(entry: Job | Education) -> str:
+    dates = " to ".join(filter(None, (entry.start_date, entry.end_date)))
+    return ", ".join(filter(None, (*_get_heading(entry), dates)))
