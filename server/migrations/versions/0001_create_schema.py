@@ -225,6 +225,7 @@ def upgrade() -> None:
         sa.Column("job_id", sa.String(length=36), nullable=True),
         sa.Column("education_id", sa.String(length=36), nullable=True),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("parsed_text", sa.Text(), nullable=True),
         sa.Column(
             "source",
             sa.Enum("resume", "answer", "manual", name="factsource", native_enum=False, length=32),
