@@ -1,0 +1,4 @@
+export const createAccountCalls = http => ({
+  getAccount: () => http.get('/account'),
+  updateAccount: body => http.patch('/account', body),
+});

@@ -1,0 +1,3 @@
+export const createApplicationCalls = http => ({
+  listApplications: () => http.get('/applications'),
+});

@@ -1,0 +1,3 @@
+export const createCreditCalls = http => ({
+  getCredits: () => http.get('/credits'),
+});

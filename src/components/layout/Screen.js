@@ -1,0 +1,119 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
+import {useContext} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {spacing, useThemedStyles} from '../../theme';
+import {OfflineBanner} from '../feedback/OfflineBanner';
+import {Header} from './Header';
+
+function useDefaultBackHandler() {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const hasPreviousScreen = useNavigationState(
+    state => state.type === 'stack' && state.routes[0].key !== route.key,
+  );
+  return hasPreviousScreen ? () => navigation.goBack() : null;
+}
+
+/**
+ * The scaffold of every screen. The back button appears when the stack has a previous screen;
+ * `onBack` replaces its handler and null hides it. With `scrollable` false the body has no
+ * padding, for lists and web views. `plain` gives a full page in the surface color.
+ */
+export function Screen({
+  title,
+  subtitle,
+  overline,
+  onBack,
+  headerLeft,
+  headerRight,
+  headerBottom,
+  offlineMessage,
+  footer,
+  scrollable = true,
+  plain = false,
+  scrollRef,
+  refreshControl,
+  contentStyle,
+  children,
+}) {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const defaultBackHandler = useDefaultBackHandler();
+  const backHandler = onBack === undefined ? defaultBackHandler : onBack;
+  const hasHeader = Boolean(title || backHandler || headerLeft || headerRight);
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const bodyBottomInset = footer ? 0 : bottomInset;
+
+  return (
+    // Android draws edge to edge and does not resize the window, so both platforms need padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[
+        styles.screen,
+        plain && styles.surface,
+        {paddingLeft: insets.left, paddingRight: insets.right},
+      ]}>
+      <View style={[styles.surface, {paddingTop: insets.top}]}>
+        {hasHeader ? (
+          <Header
+            title={title}
+            subtitle={subtitle}
+            overline={overline}
+            onBack={backHandler}
+            left={headerLeft}
+            right={headerRight}
+          />
+        ) : null}
+        {headerBottom}
+      </View>
+      <OfflineBanner message={offlineMessage} />
+      {scrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            plain && styles.plainPadding,
+            {paddingBottom: spacing.lg + bodyBottomInset},
+            contentStyle,
+          ]}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, {paddingBottom: bodyBottomInset}, contentStyle]}>
+          {children}
+        </View>
+      )}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            plain ? styles.plainPadding : styles.footerBorder,
+            {paddingBottom: spacing.md + bottomInset},
+          ]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.page},
+  surface: {backgroundColor: colors.surface},
+  body: {flex: 1},
+  content: {flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg},
+  plainPadding: {paddingHorizontal: spacing.xl},
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+  },
+  footerBorder: {borderTopWidth: 1, borderTopColor: colors.border},
+});

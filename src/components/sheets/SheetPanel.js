@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {Animated, ScrollView, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {spacing, useThemedStyles} from '../../theme';
+import {Text} from '../text/Text';
+
+const DRAG_ACTIVATION_DISTANCE = 8;
+const DRAG_CLOSE_DISTANCE = 80;
+
+/** The visible part of a Sheet: a draggable header, a scrolling body and a pinned footer. */
+export function SheetPanel({title, headerRight, footer, onRequestClose, contentStyle, children}) {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const [dragOffset] = useState(() => new Animated.Value(0));
+
+  const dragGesture = usePanGesture({
+    activeOffsetY: DRAG_ACTIVATION_DISTANCE,
+    onUpdate: ({translationY}) => dragOffset.setValue(Math.max(0, translationY)),
+    onDeactivate: ({translationY}) => {
+      if (translationY > DRAG_CLOSE_DISTANCE) {
+        onRequestClose();
+      }
+      Animated.timing(dragOffset, {toValue: 0, duration: 300, useNativeDriver: false}).start();
+    },
+  });
+
+  return (
+    <Animated.View
+      onAccessibilityEscape={onRequestClose}
+      style={[
+        styles.panel,
+        {paddingBottom: insets.bottom + spacing.sm, transform: [{translateY: dragOffset}]},
+      ]}>
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={styles.handle} />
+          {title ? (
+            <View style={styles.header}>
+              <Text role="heading" variant="title" style={styles.title}>
+                {title}
+              </Text>
+              {headerRight}
+            </View>
+          ) : null}
+        </View>
+      </GestureDetector>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, contentStyle]}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Animated.View>
+  );
+}
+
+const createStyles = ({colors, radii, sizes}) => ({
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: 10,
+    marginBottom: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 20,
+  },
+  title: {flex: 1},
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: 20,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  footer: {gap: 10, paddingHorizontal: 20, paddingTop: spacing.xs, paddingBottom: spacing.sm},
+});

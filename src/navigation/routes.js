@@ -1,0 +1,35 @@
+export const ROUTES = {
+  SignIn: 'SignIn',
+  SignInCode: 'SignInCode',
+
+  Welcome: 'Welcome',
+  UploadResume: 'UploadResume',
+  FactReview: 'FactReview',
+  Targets: 'Targets',
+
+  Tabs: 'Tabs',
+  Tracker: 'Tracker',
+  FindRoles: 'FindRoles',
+  Facts: 'Facts',
+  Settings: 'Settings',
+
+  /** Params: `{url?, fromQueue?}` */
+  PasteLink: 'PasteLink',
+  /** Params: `{postingId, fromQueue?}` */
+  Questions: 'Questions',
+  /** Params: `{draftId}` */
+  Drafting: 'Drafting',
+  /** Params: `{draftId}` */
+  DraftReview: 'DraftReview',
+  /** Params: `{applicationId}` */
+  ApplicationDetail: 'ApplicationDetail',
+  /** Params: `{applicationId, draftId, document}` */
+  DocumentPreview: 'DocumentPreview',
+  /** Params: `{url, title}` */
+  PostingWebView: 'PostingWebView',
+  DraftQueue: 'DraftQueue',
+  Store: 'Store',
+  Privacy: 'Privacy',
+  DeleteAccount: 'DeleteAccount',
+  Profile: 'Profile',
+};

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
+
+export const QUERY_CACHE_KEY = 'proofline.queryCache';
+// Increase this when a cached response changes shape. It also discards queued mutations.
+const CACHE_FORMAT_VERSION = '1';
+const WRITE_INTERVAL_MS = 300;
+
+// Only paused mutations resume after a restart, so one that is in flight is stored as paused.
+function serializeClient({clientState, ...metadata}) {
+  const mutations = clientState.mutations.map(mutation => ({
+    ...mutation,
+    state: {...mutation.state, isPaused: true},
+  }));
+  return JSON.stringify({...metadata, clientState: {...clientState, mutations}});
+}
+
+export function createPersistOptions() {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: QUERY_CACHE_KEY,
+      throttleTime: WRITE_INTERVAL_MS,
+      serialize: serializeClient,
+    }),
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      // The default keeps only successful queries, which drops data after a failed refetch.
+      shouldDehydrateQuery: ({state, meta}) =>
+        state.data !== undefined && meta?.isPersisted !== false,
+      shouldDehydrateMutation: ({state, meta}) =>
+        state.status === 'pending' && Boolean(meta?.isQueued),
+    },
+  };
+}
+
+export function removePersistedCache() {
+  return AsyncStorage.removeItem(QUERY_CACHE_KEY);
+}

@@ -1,0 +1,22 @@
+import {combineSlices, configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {appearanceChanged, appearanceSlice} from './appearanceSlice';
+import {draftReviewSlice} from './draftReviewSlice';
+import {networkSlice} from './networkSlice';
+import {saveAppearance} from './persistence';
+import {sessionSlice} from './sessionSlice';
+
+const rootReducer = combineSlices(appearanceSlice, draftReviewSlice, networkSlice, sessionSlice);
+
+export function createStore(preloadedState) {
+  const listener = createListenerMiddleware();
+  listener.startListening({
+    actionCreator: appearanceChanged,
+    effect: action => saveAppearance(action.payload),
+  });
+
+  return configureStore({
+    reducer: rootReducer,
+    preloadedState,
+    middleware: getDefaultMiddleware => getDefaultMiddleware().prepend(listener.middleware),
+  });
+}

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {appearanceChanged} from './appearanceSlice';
+import {sessionRestored} from './sessionSlice';
+import {ACCOUNT_ID_KEY, APPEARANCE_KEY} from './storageKeys';
+
+export function saveAccountId(accountId) {
+  return accountId
+    ? AsyncStorage.setItem(ACCOUNT_ID_KEY, accountId)
+    : AsyncStorage.removeItem(ACCOUNT_ID_KEY);
+}
+
+export function saveAppearance(appearance) {
+  return AsyncStorage.setItem(APPEARANCE_KEY, appearance);
+}
+
+/** Load the session and the appearance. A value that cannot be read counts as absent. */
+export async function restoreState(store, {api, secureStorage, crashReporting}) {
+  const reads = [
+    secureStorage.getToken(),
+    AsyncStorage.getItem(ACCOUNT_ID_KEY),
+    AsyncStorage.getItem(APPEARANCE_KEY),
+  ];
+  const [token, accountId, appearance] = await Promise.all(
+    reads.map(read => read.catch(error => crashReporting.recordError(error))),
+  );
+
+  // The iOS keychain survives an uninstall, so a token without an account id is a leftover.
+  api.setToken(token && accountId ? token : null);
+  if (appearance) {
+    store.dispatch(appearanceChanged(appearance));
+  }
+  store.dispatch(sessionRestored({accountId, hasToken: Boolean(token)}));
+}

@@ -1,0 +1,2 @@
+export const ACCOUNT_ID_KEY = 'proofline.accountId';
+export const APPEARANCE_KEY = 'proofline.appearance';

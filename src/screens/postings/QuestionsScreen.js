@@ -1,0 +1,3 @@
+import {Screen} from '../../components';
+
+export const QuestionsScreen = () => <Screen title="Questions" />;

@@ -1,0 +1,3 @@
+import {Screen} from '../../components';
+
+export const FindRolesScreen = () => <Screen title="FindRoles" />;

@@ -1,0 +1,39 @@
+import dayjs from 'dayjs';
+
+// A calendar date is a 'YYYY-MM-DD' string. dayjs parses it as local midnight, whereas
+// `new Date(string)` parses it as UTC and shows the previous day west of Greenwich.
+const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+
+/** Return the local calendar date of a Date, an ISO timestamp or epoch milliseconds. */
+export function toCalendarDate(instant) {
+  return dayjs(instant).format(CALENDAR_DATE_FORMAT);
+}
+
+export function getToday() {
+  return toCalendarDate(Date.now());
+}
+
+export function addDays(date, dayCount) {
+  return dayjs(date).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
+}
+
+/** Return the signed number of days from `startDate` to `endDate`. */
+export function countDaysBetween(startDate, endDate) {
+  return dayjs(endDate).diff(startDate, 'day');
+}
+
+/** Return the epoch milliseconds of `hour` o'clock local time on `date`. */
+export function getLocalTimestamp(date, hour) {
+  return dayjs(date).hour(hour).valueOf();
+}
+
+/** Return "Mar 15", with the year when it is not the current one. */
+export function formatShortDate(date) {
+  const day = dayjs(date);
+  return day.format(day.isSame(dayjs(), 'year') ? 'MMM D' : 'MMM D, YYYY');
+}
+
+/** Return "March 15, 2027". */
+export function formatLongDate(date) {
+  return dayjs(date).format('MMMM D, YYYY');
+}
