@@ -1,0 +1,126 @@
+"""Recognizes a location, alone or at the end of an organization's name."""
+
+import re
+
+from proofline.analysis.resumes.vocabulary import (
+    CITIES,
+    CITY_PREFIXES,
+    CITY_SUFFIXES,
+    FUNCTION_WORDS,
+    LEGAL_SUFFIXES,
+    ORGANIZATION_WORDS,
+    REGION_CODES,
+    REGIONS,
+    SCHOOL_WORDS,
+    TITLE_WORDS,
+    fold_text,
+    split_words,
+)
+
+MAX_CITY_WORD_COUNT = 4
+MAX_LOCATION_LENGTH = 80
+NON_CITY_WORDS = ORGANIZATION_WORDS | LEGAL_SUFFIXES | SCHOOL_WORDS | TITLE_WORDS
+POSTAL_CODE_PATTERN = re.compile(r",? (?:\d{5,6}(?:-\d{4})?|[A-Z]{1,2}\d[A-Z\d]?(?: \d\w\w)?)$")
+WORK_MODE_PATTERN = re.compile(r" ?\((?:remote|hybrid|on-?site)\)$", re.IGNORECASE)
+ALTERNATIVE_SEPARATOR_PATTERN = re.compile(r" ?[/;&] ?| and | [-–] ")
+NAME_SEPARATOR_PATTERN = re.compile(r", | [-–—] |[–—]| \(")
+
+
+def is_region(text: str) -> bool:
+    text = POSTAL_CODE_PATTERN.sub("", text.strip())
+    return text.replace(".", "") in REGION_CODES or fold_text(text) in REGIONS
+
+
+def is_known_city(text: str) -> bool:
+    text = fold_text(POSTAL_CODE_PATTERN.sub("", text.strip()))
+    return text.removeprefix("greater ").removesuffix(" area") in CITIES
+
+
+def is_location(text: str, *, allow_unknown_city: bool = True) -> bool:
+    """Whether all of `text` is one or more locations, such as 'Austin, TX / London'.
+
+    Without `allow_unknown_city`, 'Nestlé, Switzerland' is not one, but 'Provo, UT' still is.
+    """
+    if len(text) > MAX_LOCATION_LENGTH:
+        return False
+    alternatives = ALTERNATIVE_SEPARATOR_PATTERN.split(WORK_MODE_PATTERN.sub("", text))
+    return all(_is_single_location(item, allow_unknown_city) for item in alternatives)
+
+
+def _is_single_location(text: str, allow_unknown_city: bool) -> bool:
+    city, *regions = [part.strip() for part in text.strip("() ").split(",")]
+    if not all(is_region(region) or is_known_city(region) for region in regions):
+        return False
+    if is_known_city(city) or is_region(city):
+        return True
+    if not regions or not is_region(regions[0]) or not _could_be_city(city):
+        return False
+    is_state_code = fold_text(regions[0])[:3].strip().upper() in REGION_CODES
+    has_known_city = is_known_city(regions[0]) and len(regions) > 1
+    return not has_known_city and (allow_unknown_city or is_state_code)
+
+
+def _could_be_city(text: str) -> bool:
+    words = text.split()
+    return (
+        0 < len(words) <= MAX_CITY_WORD_COUNT
+        and text[0].isupper()
+        and not any(char.isdigit() or char in "()–—" for char in text)
+        and NON_CITY_WORDS.isdisjoint(split_words(text))
+    )
+
+
+def find_delimited_location(text: str) -> int | None:
+    """Return the index of the separator before a final location: 'Acme, Austin, TX' gives 4."""
+    for separator in NAME_SEPARATOR_PATTERN.finditer(text):
+        name, tail = text[: separator.start()], text[separator.end() :]
+        if name and is_location(tail) and not _ends_with_undelimited_city(name, tail):
+            return separator.start()
+    return None
+
+
+def _ends_with_undelimited_city(name: str, tail: str) -> bool:
+    if not is_region(tail):
+        return False
+    is_state_code = len(tail) == 2 and " " in name
+    return is_state_code or _find_known_city_start(name) is not None
+
+
+def find_undelimited_location(text: str) -> int | None:
+    """Return the index of a final location that only a space precedes: 'Acme Austin, TX'.
+
+    Text that is copied from a PDF loses the gap before its right-aligned cells.
+    """
+    name, comma, region = text.rpartition(", ")
+    if not comma or not is_region(region):
+        name, _, last_word = text.rpartition(" ")
+        is_city_after_capitals = name.isupper() and last_word.istitle() and is_location(last_word)
+        return len(name) if is_city_after_capitals or last_word == "Remote" else None
+    if (city_start := _find_known_city_start(name)) is not None:
+        return city_start
+    words = name.split(" ")
+    city_word_count = _count_city_words(words)
+    if city_word_count >= len(words) or not _could_be_city(" ".join(words[-city_word_count:])):
+        return None
+    return len(" ".join(words[:-city_word_count]))
+
+
+def _find_known_city_start(text: str) -> int | None:
+    words = text.split(" ")
+    for index in range(max(1, len(words) - MAX_CITY_WORD_COUNT), len(words)):
+        if is_known_city(" ".join(words[index:])):
+            previous_word = fold_text(words[index - 1])
+            if previous_word in FUNCTION_WORDS or previous_word in CITY_PREFIXES:
+                return None
+            return len(" ".join(words[:index]))
+    return None
+
+
+def _count_city_words(words: list[str]) -> int:
+    """Estimate how many of the final `words` name a city that is not in the word list."""
+    for count in range(1, min(len(words), MAX_CITY_WORD_COUNT)):
+        if " ".join(words[:-count]).isupper() and not words[-count].isupper():
+            return count
+    count = 2 if fold_text(words[-1]) in CITY_SUFFIXES else 1
+    has_prefix = len(words) > count and fold_text(words[-count - 1]) in CITY_PREFIXES
+    return count + has_prefix

@@ -1,0 +1,126 @@
+"""Scores a text field: positive for a role (title or degree), negative for an organization."""
+
+import re
+from collections import defaultdict
+from collections.abc import Callable
+from statistics import mean
+
+from proofline.analysis.resumes.fields import Header, trim_field
+from proofline.analysis.resumes.lines import Line
+from proofline.analysis.resumes.vocabulary import (
+    DEGREE_WORDS,
+    LEGAL_SUFFIXES,
+    ORGANIZATION_WORDS,
+    SCHOOL_WORDS,
+    TITLE_MODIFIERS,
+    TITLE_WORDS,
+    fold_text,
+    split_words,
+)
+
+WordScorer = Callable[[str], float]
+
+# A score of at least this magnitude is evidence enough without the field's formatting.
+CERTAIN_SCORE = 2
+PHRASE_SEPARATOR_PATTERN = re.compile(r",|\(|\)|/| [-–—] |[–—:;]| (?:of|for|to|in|at|and|&) ")
+GRADE_PATTERN = re.compile(r"i{1,3}|iv|v|l?\d")
+# From the most to the least reliable.
+NAME_SEPARATOR_PATTERNS = [
+    re.compile(pattern) for pattern in (r",? at ", r" [-–—/] |[–—]| -- ", r": ", r", |; ", r" \(")
+]
+
+
+def score_job_words(text: str) -> float:
+    phrases = [
+        [word for word in split_words(phrase) if not GRADE_PATTERN.fullmatch(word)]
+        for phrase in PHRASE_SEPARATOR_PATTERN.split(text)
+    ]
+    phrases = [phrase for phrase in phrases if phrase]
+    words = [word for phrase in phrases for word in phrase]
+    if any(phrase[-1] in TITLE_WORDS for phrase in phrases):
+        return 3
+    if len(words) > 1 and words[-1] in LEGAL_SUFFIXES:
+        return -3
+    score = 0.0
+    if not TITLE_WORDS.isdisjoint(words):
+        score += 1.5
+    if not TITLE_MODIFIERS.isdisjoint(words):
+        score += 1.5
+    if not ORGANIZATION_WORDS.isdisjoint(words):
+        score -= 1.5
+    return score
+
+
+def score_education_words(text: str) -> float:
+    words = split_words(text)
+    if not DEGREE_WORDS.isdisjoint(words[:2]):
+        return 3
+    if not SCHOOL_WORDS.isdisjoint(words):
+        return -3
+    return 0 if DEGREE_WORDS.isdisjoint(words) else 2
+
+
+class FieldScorer:
+    """Adds to a field's words the evidence of the fields that are formatted like it.
+
+    'Growth' alone says nothing, but it is a title if the other italic fields are titles.
+    """
+
+    def __init__(self, headers: list[Header], score_words: WordScorer) -> None:
+        self.score_words = score_words
+        self._scores_by_format: dict[object, list[float]] = defaultdict(list)
+        for header in headers:
+            for text in header.texts:
+                self._scores_by_format[_get_format(text, header)].append(score_words(text.text))
+        self._means = {key: mean(scores) for key, scores in self._scores_by_format.items()}
+
+    def score_field(self, text: Line, header: Header) -> float:
+        word_score = self.score_words(text.text)
+        format_score = self._means.get(_get_format(text, header), 0)
+        if abs(word_score) >= CERTAIN_SCORE:
+            return word_score + format_score / 2
+        # An organization's name usually contains none of the listed words.
+        return word_score / 2 + format_score - 1.2
+
+
+def _get_format(text: Line, header: Header) -> object:
+    is_first = text is header.texts[0]
+    has_dates, has_location = header.dates is not None, header.location is not None
+    return (text.style, text.text.isupper(), is_first, has_dates, has_location)
+
+
+def split_role_and_organization(text: Line, score_words: WordScorer) -> tuple[Line, Line] | None:
+    """Split a field such as 'Analyst, Acme' or 'Acme – Analyst' into (role, organization)."""
+    candidates = []
+    for rank, (start, end) in _find_separators(text):
+        head, tail = trim_field(text.slice_text(0, start)), trim_field(text.slice_text(end))
+        if text.text[start:end] == " (" and tail.text.endswith(")"):
+            tail = tail.slice_text(0, len(tail.text) - 1)
+        if not head.text or not tail.text or head.text.count("(") != head.text.count(")"):
+            continue
+        if fold_text(tail.text.partition(",")[0]) in LEGAL_SUFFIXES:
+            continue
+        head_score, tail_score = score_words(head.text), score_words(tail.text)
+        if max(head_score, tail_score) <= 0 or min(head_score, tail_score) >= CERTAIN_SCORE:
+            continue
+        is_restyled = head.styles[-1] != tail.style or head.text.isupper() > tail.text.isupper()
+        role, organization = (head, tail) if head_score > tail_score else (tail, head)
+        # The organization is the last part after a role, and everything before a role.
+        candidates.append(((not is_restyled, rank, -start), role, organization))
+    if not candidates:
+        return None
+    _, role, organization = min(candidates, key=lambda candidate: candidate[0])
+    return role, organization
+
+
+def _find_separators(text: Line) -> list[tuple[int, tuple[int, int]]]:
+    """Return (rank, span) for each separator; a space is one if the style changes across it."""
+    separators = [
+        (rank, match.span())
+        for rank, pattern in enumerate(NAME_SEPARATOR_PATTERNS)
+        for match in pattern.finditer(text.text)
+    ]
+    for space in re.finditer(r"(?<=[\w.)]) (?=\w)", text.text):
+        if text.styles[space.start() - 1][:2] != text.styles[space.end()][:2]:
+            separators.append((len(NAME_SEPARATOR_PATTERNS), space.span()))
+    return separators

@@ -1,0 +1,157 @@
+"""Splits lines into sections at their headings."""
+
+import re
+from dataclasses import dataclass, field, replace
+from typing import NamedTuple
+
+from proofline.analysis.resumes.dates import find_date_ranges
+from proofline.analysis.resumes.headings import SectionKind, classify_heading
+from proofline.analysis.resumes.lines import Line
+
+ENTRY_KINDS = ("experience", "education", "activity")
+MAX_UNKNOWN_HEADING_WORD_COUNT = 5
+# Text that is copied from a PDF loses the gap between a margin label and its first row.
+RUN_IN_LABEL_PATTERN = re.compile(
+    r"(?:education|experience|community|personal|additional)(?= [A-Z\d])"
+    r"|(?:EDUCATION|EXPERIENCE)(?= \d| [A-Z][a-z]| [A-Z]{2,} [A-Z]{2})"
+)
+SUBHEADING_PATTERN = re.compile(
+    r"(?:key|select(?:ed)?) (?!experience)|responsibilities|achievements|accomplishments|highlights",
+    re.IGNORECASE,
+)
+
+
+@dataclass
+class Section:
+    """`kind` is None above the first heading, and under a heading with unknown words."""
+
+    kind: SectionKind | None
+    heading: str = ""
+    lines: list[Line] = field(default_factory=list)
+
+
+class HeadingFormat(NamedTuple):
+    size: int
+    is_bold: bool
+    is_uppercase: bool
+    ends_with_colon: bool
+
+
+def split_sections(lines: list[Line]) -> list[Section]:
+    lines = _join_wrapped_labels(lines)
+    labels = [_get_label(line) for line in lines]
+    formats = _find_heading_formats(labels)
+    exclusive_formats = _find_exclusive_formats(labels, formats)
+    sections = [Section(None)]
+    for line, label in zip(lines, labels, strict=True):
+        if line.starts_column:
+            sections.append(Section(None))
+        section = sections[-1]
+        kind = classify_heading(label.text)
+        if kind is not None:
+            is_heading = _is_known_heading(line, label, section, formats)
+        else:
+            is_heading = bool(section.heading) and _is_unknown_heading(line, exclusive_formats)
+        if not is_heading:
+            section.lines.append(line)
+            continue
+        remainder = line.slice_text(len(label.text))
+        sections.append(
+            Section(kind, label.text.rstrip(":"), [remainder] if remainder.text else [])
+        )
+    return [section for section in sections if section.lines or section.kind is None]
+
+
+def _get_label(line: Line) -> Line:
+    """Return the part of `line` that may be a heading: its first cell."""
+    run_in_label = RUN_IN_LABEL_PATTERN.match(line.text)
+    if run_in_label and not classify_heading(line.text.partition("\t")[0]):
+        return line.slice_text(0, run_in_label.end())
+    return line.slice_text(0, len(line.text.partition("\t")[0]))
+
+
+def _join_wrapped_labels(lines: list[Line]) -> list[Line]:
+    """Move the second row of a margin label, such as 'Professional / Experience', to the first."""
+    lines = list(lines)
+    for index in range(len(lines) - 1):
+        first, second = lines[index : index + 2]
+        first_label, tab, remainder = first.text.partition("\t")
+        second_label = second.text.partition("\t")[0]
+        label = f"{first_label} {second_label}"
+        is_complete = classify_heading(first_label) and classify_heading(second_label)
+        if first.text and first.style == second.style and classify_heading(label):
+            if first.is_bullet or second.is_bullet or is_complete:
+                continue
+            styles = (first.style,) * (len(second_label) + 1) + first.styles
+            lines[index] = replace(first, text=label + tab + remainder, styles=styles)
+            lines[index + 1] = second.slice_text(len(second_label))
+    return [line for line in lines if line.text]
+
+
+def _get_format(label: Line) -> HeadingFormat:
+    size = round(max(style.size for style in label.styles))
+    return HeadingFormat(size, label.style.is_bold, label.text.isupper(), label.text.endswith(":"))
+
+
+def _find_heading_formats(labels: list[Line]) -> set[HeadingFormat]:
+    """Return the formats of the first Experience heading and the first Education heading."""
+    formats: dict[SectionKind | None, HeadingFormat] = {}
+    for label in labels:
+        if not label.is_bullet:
+            formats.setdefault(classify_heading(label.text), _get_format(label))
+    return {formats[kind] for kind in ("experience", "education") if kind in formats}
+
+
+def _find_exclusive_formats(labels: list[Line], formats: set[HeadingFormat]) -> set[HeadingFormat]:
+    """Return the `formats` that headings do not share with employers or titles."""
+    exclusive_formats = set()
+    for heading_format in formats:
+        matches = [label for label in labels if _get_format(label) == heading_format]
+        known_count = sum(classify_heading(label.text) is not None for label in matches)
+        is_plain = not heading_format.size and not heading_format.is_uppercase
+        follows_heading = any(
+            classify_heading(previous.text) in ENTRY_KINDS and _get_format(label) == heading_format
+            for previous, label in zip(labels, labels[1:], strict=False)
+        )
+        if not is_plain and not follows_heading and known_count >= 0.6 * len(matches):
+            exclusive_formats.add(heading_format)
+    return exclusive_formats
+
+
+def _is_known_heading(
+    line: Line, label: Line, section: Section, formats: set[HeadingFormat]
+) -> bool:
+    """Tell a heading from a job's sub-heading or a list item that uses the same words."""
+    label_format = _get_format(label)
+    kind = classify_heading(label.text)
+    if line.is_bullet:
+        return label_format in formats and label_format.is_bold and label.text.isupper()
+    if label.text.endswith(".") or (section.heading and not section.lines and kind != "experience"):
+        return label_format in formats and section.kind != "experience"
+    if label_format in formats:
+        is_prominent = label_format.is_uppercase or label_format.is_bold or label_format.size > 0
+        is_in_job = section.kind == "experience"
+        return is_prominent or not (is_in_job and SUBHEADING_PATTERN.match(label.text))
+    if not formats or not section.heading:
+        return True
+    is_alone = label.text == line.text and not label_format.ends_with_colon
+    is_as_prominent = any(
+        label_format.size >= item.size and label_format.is_bold >= item.is_bold for item in formats
+    )
+    if section.kind in ENTRY_KINDS:
+        is_major = kind != section.kind and (label_format.is_uppercase or kind != "activity")
+        return is_alone and is_as_prominent and is_major and not SUBHEADING_PATTERN.match(line.text)
+    return is_alone and (is_as_prominent or label_format.is_uppercase or label_format.is_bold)
+
+
+def _is_unknown_heading(line: Line, exclusive_formats: set[HeadingFormat]) -> bool:
+    return (
+        _get_format(line) in exclusive_formats
+        and not line.is_bullet
+        and len(line.text) > 4
+        and len(line.text.split()) <= MAX_UNKNOWN_HEADING_WORD_COUNT
+        and not re.search(r"[\t|@\d]", line.text)
+        and not find_date_ranges(line.text)
+        # Without font sizes, a name in capitals looks like a heading.
+        and line.style.size > 0
+    )
