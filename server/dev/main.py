@@ -24,6 +24,7 @@ from proofline.api import create_app
 from proofline.core.logging import configure_logging
 from proofline.core.settings import Settings
 from proofline.runtime import create_runtime
+from proofline.searches.refresh import refresh_boards
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
@@ -87,6 +88,7 @@ def main() -> None:
     )
     prepare_backends(settings)
     runtime = create_runtime(settings, create_dev_integrations(settings))
+    refresh_boards(runtime)
     app = create_app(runtime)
     app.include_router(create_panel_router(inbox))
     app.add_middleware(

@@ -14,6 +14,7 @@ from proofline.drafts import router as drafts
 from proofline.facts import router as facts
 from proofline.postings import router as postings
 from proofline.runtime import Runtime
+from proofline.searches import router as searches
 
 ROUTERS = [
     health.router,
@@ -23,6 +24,7 @@ ROUTERS = [
     drafts.router,
     applications.router,
     credits.router,
+    searches.router,
 ]
 
 

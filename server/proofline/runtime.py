@@ -12,6 +12,7 @@ from proofline.core.database import create_session_factory
 from proofline.core.rate_limits import RateLimiter
 from proofline.core.settings import Settings
 from proofline.core.task_queue import CeleryTaskQueue, TaskQueue, create_celery
+from proofline.integrations.hiring_sites import Board, HiringSites
 from proofline.integrations.mail import Mailer
 
 REDIS_TIMEOUT_SECONDS = 2
@@ -22,6 +23,8 @@ class Integrations:
     """Clients of outside services."""
 
     mailer: Mailer
+    hiring_sites: HiringSites
+    employer_boards: list[Board]
 
 
 @dataclass(frozen=True)

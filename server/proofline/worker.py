@@ -5,10 +5,11 @@ from celery import Celery
 
 from proofline.core.task_queue import Task, create_celery
 from proofline.runtime import Runtime
+from proofline.searches.tasks import REFRESH_SEARCH_INDEX
 
 logger = structlog.get_logger()
 
-TASKS: list[Task] = []
+TASKS: list[Task] = [REFRESH_SEARCH_INDEX]
 
 
 def bind_task(task: Task, runtime: Runtime) -> Callable[..., None]:

@@ -1,6 +1,6 @@
 from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr
+from pydantic import Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 RequiredText = Annotated[str, Field(min_length=1)]
@@ -38,6 +38,8 @@ class Settings(BaseSettings):
         "max_completion_tokens"
     )
     llm_token_limit: int = 16_000
+
+    extra_boards_path: FilePath | None = None
 
     draft_cancel_window_seconds: float = 3
     draft_deadline_seconds: float = 180

@@ -1,5 +1,5 @@
 """Importing this package registers every table on `Base.metadata`."""
 
-from proofline.models import accounts, applications, credits, drafts, facts, postings
+from proofline.models import accounts, applications, credits, drafts, facts, postings, searches
 
-__all__ = ["accounts", "applications", "credits", "drafts", "facts", "postings"]
+__all__ = ["accounts", "applications", "credits", "drafts", "facts", "postings", "searches"]

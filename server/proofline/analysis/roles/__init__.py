@@ -1,0 +1,1 @@
+"""Match and rank posting titles and locations against the targets of a search."""

@@ -1,0 +1,16 @@
+from proofline.analysis.lexicon import SkillKind, find_skills
+from proofline.analysis.postings.requirements import extract_requirements
+
+# A credential is left out: "asks for MBA" tells an MBA student nothing.
+_KINDS: tuple[SkillKind, ...] = ("tool", "method", "skill")
+
+
+def find_requested_skills(description_text: str) -> list[str]:
+    """Return the lexicon terms in a posting's requirements, the most concrete kind first."""
+    matches = [
+        match
+        for requirement in extract_requirements(description_text)
+        for match in find_skills(requirement.text)
+    ]
+    terms = (match.term for kind in _KINDS for match in matches if match.kind == kind)
+    return list(dict.fromkeys(terms))
