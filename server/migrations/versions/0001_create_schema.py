@@ -10,6 +10,21 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "indexed_boards",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("provider", sa.String(length=32), nullable=False),
+        sa.Column("external_id", sa.String(length=200), nullable=False),
+        sa.Column("company", sa.String(length=200), nullable=False),
+        sa.Column("attempted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("read_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "provider", "external_id", name=op.f("uq_indexed_boards_provider_external_id")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.String(length=254), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -108,6 +123,40 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "identities",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("provider", sa.String(length=32), nullable=False),
+        sa.Column("subject", sa.String(length=255), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("provider", "subject", name=op.f("uq_identities_provider_subject")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "indexed_postings",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("board_id", sa.Integer(), nullable=False),
+        sa.Column("content_hash", sa.String(length=32), nullable=False),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("locations", sa.JSON(), nullable=False),
+        sa.Column("skills", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["board_id"],
+            ["indexed_boards.id"],
+            name=op.f("fk_indexed_postings_board_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "jobs",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("user_id", sa.String(length=36), nullable=False),
@@ -165,6 +214,47 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("user_id", name=op.f("uq_profiles_user_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("store", sa.String(length=32), nullable=False),
+        sa.Column("transaction_hash", sa.String(length=64), nullable=False),
+        sa.Column("product_id", sa.String(length=32), nullable=False),
+        sa.Column("is_test", sa.Boolean(), nullable=False),
+        sa.Column("unconsumed_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "store", "transaction_hash", name=op.f("uq_purchases_store_transaction_hash")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "search_runs",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=64), nullable=False),
+        sa.Column("titles", sa.JSON(), nullable=False),
+        sa.Column("cities", sa.JSON(), nullable=False),
+        sa.Column("results", sa.JSON(), nullable=False),
+        sa.Column("used_credit", sa.Boolean(), nullable=False),
+        sa.Column("employer_count", sa.Integer(), nullable=False),
+        sa.Column("boards_read_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_search_runs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_search_runs_user_id_idempotency_key")
+        ),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -249,6 +339,23 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_facts_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "indexed_terms",
+        sa.Column("term", sa.String(length=40), nullable=False),
+        sa.Column("priority", sa.SmallInteger(), nullable=False),
+        sa.Column("posting_id", sa.BigInteger(), nullable=False),
+        sa.Column("title_terms", sa.Text(), nullable=False),
+        sa.Column("location_keys", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["posting_id"],
+            ["indexed_postings.id"],
+            name=op.f("fk_indexed_terms_posting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("term", "priority", "posting_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
