@@ -32,6 +32,7 @@ class PostingContext:
     company: str
     title: str
     keywords: Sequence[str]
+    text: str = ""
 
 
 @dataclass(frozen=True)

@@ -1,0 +1,128 @@
+"""Changes that go the other way in the facts."""
+
+from collections.abc import Iterator
+
+from proofline.analysis.tracing.context import CheckContext
+from proofline.analysis.tracing.models import Finding
+from proofline.analysis.tracing.passage import Passage
+from proofline.analysis.tracing.vocabulary import Group, Mention
+
+_DIRECTIONS = ("direction_up", "direction_down")
+_METRIC_LENGTH = 5
+_OPPOSITE = "“{text}” says the opposite of your fact, which says “{fact_text}”."
+
+
+def check_direction(context: CheckContext) -> Iterator[Finding]:
+    yield from _check_changes(context)
+    yield from _check_opposites(context)
+
+
+def _find_metric(passage: Passage, change: Mention) -> list[int]:
+    """Return what changes in "cut annual churn by 5%" or "annual churn fell 5%"."""
+    metric: list[int] = []
+    for index in range(change.end, passage.get_clause(change.start).stop):
+        if len(metric) == _METRIC_LENGTH or passage.is_listed(index, *_DIRECTIONS):
+            break
+        if passage.is_content(index):
+            metric.append(index)
+        elif metric or passage.get_word(index) in ("by", "from", "to"):
+            break
+    return metric or passage.get_content_before(change.start, 3)
+
+
+def _check_changes(context: CheckContext) -> Iterator[Finding]:
+    line, evidence = context.line, context.evidence
+    fact_metrics = [
+        (change, _find_metric(evidence, change)) for change in evidence.get_mentions(*_DIRECTIONS)
+    ]
+    fact_stems = [
+        (change, {evidence.tokens[index].stem for index in metric})
+        for change, metric in fact_metrics
+    ]
+    for change in context.get_claimed_mentions(*_DIRECTIONS):
+        metric = _find_metric(line, change)
+        stems = {line.tokens[index].stem for index in metric}
+        overlaps = [
+            (len(stems & other_stems), fact_change.source == change.source, fact_change)
+            for fact_change, other_stems in fact_stems
+        ]
+        overlap, is_same_direction, fact_change = max(
+            overlaps, key=lambda item: item[:2], default=(0, True, change)
+        )
+        inverse_groups = {
+            group.get_other_side()
+            for index in metric
+            if index not in context.stated_indexes
+            for group in line.get_groups(index, "inverse_metrics")
+        }
+        inverse_changes = [
+            other
+            for other, other_metric in fact_metrics
+            if any(
+                inverse_groups & evidence.sources[index]
+                and evidence.tokens[index].stem not in stems
+                for index in other_metric
+            )
+        ]
+        if inverse_changes:
+            fact_change = inverse_changes[0]
+            is_reversed = fact_change.source == change.source
+        else:
+            is_reversed = not is_same_direction and (
+                overlap > 0 or _shares_quantity(context, change, fact_change)
+            )
+        if is_reversed:
+            fact_clause = evidence.get_clause(fact_change.start)
+            yield context.build_finding(
+                "direction",
+                change.start,
+                change.end,
+                _OPPOSITE,
+                is_definite=overlap > 0 and not context.is_stated(change),
+                fact_text=evidence.get_text(fact_change.start, fact_clause.stop),
+            )
+
+
+def _shares_quantity(context: CheckContext, change: Mention, fact_change: Mention) -> bool:
+    return not context.is_stated(change) and any(
+        measurement.indexes.start in context.line.get_clause(change.start)
+        and source.indexes.start in context.evidence.get_clause(fact_change.start)
+        and not measurement.quantity.is_money
+        for measurement, source in context.get_traced_measurements()
+    )
+
+
+def _check_opposites(context: CheckContext) -> Iterator[Finding]:
+    line, evidence = context.line, context.evidence
+    fact_mentions = {mention.source: mention for mention in evidence.get_mentions("opposites")}
+    for mention in context.get_claimed_mentions("opposites"):
+        group = mention.source
+        if not isinstance(group, Group) or group in evidence.groups:
+            continue
+        opposite = fact_mentions.get(group.get_other_side())
+        if (
+            opposite
+            and opposite.source not in line.groups
+            and _have_same_neighbor(context, mention, opposite)
+        ):
+            fact_text = evidence.get_text(opposite.start, opposite.end)
+            yield context.build_finding(
+                "direction",
+                mention.start,
+                mention.end,
+                _OPPOSITE,
+                is_definite=False,
+                fact_text=fact_text,
+            )
+
+
+def _have_same_neighbor(context: CheckContext, mention: Mention, opposite: Mention) -> bool:
+    def get_neighbor_stems(passage: Passage, span: Mention) -> set[str]:
+        indexes = passage.get_content_before(span.start, 3) + passage.get_content_after(
+            span.end - 1, 3
+        )
+        return {passage.tokens[index].stem for index in indexes}
+
+    return bool(
+        get_neighbor_stems(context.line, mention) & get_neighbor_stems(context.evidence, opposite)
+    )

@@ -1,0 +1,52 @@
+"""A negation that the line adds to a fact, or removes from it."""
+
+from collections.abc import Iterator
+
+from proofline.analysis.tracing.context import CheckContext
+from proofline.analysis.tracing.models import Finding
+from proofline.analysis.tracing.passage import Passage
+from proofline.analysis.tracing.vocabulary import Mention
+
+_NEGATED_LENGTH = 2
+
+
+def check_negation(context: CheckContext) -> Iterator[Finding]:
+    line, evidence = context.line, context.evidence
+    if not evidence.get_mentions("negation"):
+        for negation in _get_negations(line):
+            if negation.start in context.claim_indexes and context.facts:
+                end = (
+                    max(
+                        line.get_content_after(negation.end - 1, _NEGATED_LENGTH),
+                        default=negation.end - 1,
+                    )
+                    + 1
+                )
+                yield context.build_finding("negation", negation.start, end, is_definite=False)
+
+    for negation in _get_negations(evidence):
+        negated = evidence.get_content_after(negation.end - 1, _NEGATED_LENGTH)
+        stems = {evidence.tokens[index].stem for index in negated}
+        # A word that the facts also use elsewhere may come from there.
+        stems -= {token.stem for index, token in enumerate(evidence.tokens) if index not in negated}
+        indexes = [
+            index for index in sorted(context.claim_indexes) if line.tokens[index].stem in stems
+        ]
+        if indexes and not line.get_mentions("negation"):
+            yield context.build_finding(
+                "negation",
+                indexes[0],
+                indexes[0] + 1,
+                "“{text}” says the opposite of your fact, which says “{fact_text}”.",
+                is_definite=False,
+                fact_text=evidence.get_text(negation.start, negated[-1] + 1),
+            )
+
+
+def _get_negations(passage: Passage) -> list[Mention]:
+    return [
+        mention
+        for mention in passage.get_mentions("strict_negation")
+        if not passage.is_listed(mention.start, "not_negation")
+        and passage.tokens[mention.start].text != "No"
+    ]

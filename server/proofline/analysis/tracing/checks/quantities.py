@@ -1,0 +1,98 @@
+"""Numbers whose value, unit, currency or period no fact states."""
+
+from collections.abc import Iterator
+
+from proofline.analysis.tracing.context import CheckContext
+from proofline.analysis.tracing.measurement import Measurement
+from proofline.analysis.tracing.models import Finding
+from proofline.analysis.tracing.vocabulary import Mention
+
+_MEETING_DISTANCE = 8
+
+
+def check_quantities(context: CheckContext) -> Iterator[Finding]:
+    for measurement, source in context.measurement_pairs:
+        if source is None and not _is_exempt(context, measurement):
+            yield _build_unstated_finding(context, measurement)
+    yield from _check_periods(context)
+
+
+def _is_exempt(context: CheckContext, measurement: Measurement) -> bool:
+    quantity, start = measurement.quantity, measurement.indexes.start
+    if quantity.is_ambiguous or any(map(quantity.is_stated_by, context.headings.quantities)):
+        return True
+    if start in context.claim_indexes:
+        # "One year" restates "a year", and "two" restates "both".
+        is_one_period = quantity.value == 1 and measurement.indexes[-1] in context.stated_indexes
+        return is_one_period or (measurement.text == "two" and "both" in context.evidence.stems)
+
+    nearby_indexes = range(start - _MEETING_DISTANCE, start + _MEETING_DISTANCE)
+    is_request = any(context.line.is_listed(index, "meeting") for index in nearby_indexes)
+    if is_request and not quantity.needs_unit and "month" not in quantity.units:
+        return True
+    posting = context.posting
+    return any(
+        measurement.text.casefold() in text.casefold()
+        for text in (posting.company, posting.title, posting.text, *posting.keywords)
+    )
+
+
+def _build_unstated_finding(context: CheckContext, measurement: Measurement) -> Finding:
+    quantity = measurement.quantity
+    message = f"“{measurement.text}” isn't in your facts."
+    if counterpart := _find_counterpart(context, measurement):
+        message += f" Your fact says {counterpart.text}."
+    is_in_digits = any(map(str.isdigit, measurement.text))
+    is_definite = measurement.indexes.start in context.claim_indexes and (
+        is_in_digits or (quantity.maximum is None and counterpart is not None)
+    )
+    return Finding("quantity", quantity.start, quantity.end, message, is_definite)
+
+
+def _find_counterpart(context: CheckContext, measurement: Measurement) -> Measurement | None:
+    """Return the fact's quantity that the line has most likely altered."""
+    quantity = measurement.quantity
+    used_starts = {source.quantity.start for _, source in context.measurement_pairs if source}
+    candidates = [
+        candidate
+        for candidate in context.fact_measurements
+        if candidate.quantity.start not in used_starts
+        and not candidate.quantity.is_ambiguous
+        and (
+            quantity.has_same_number(candidate.quantity)
+            or (quantity.units == candidate.quantity.units and measurement.get_affinity(candidate))
+        )
+    ]
+    return max(candidates, key=measurement.get_affinity, default=None)
+
+
+def _check_periods(context: CheckContext) -> Iterator[Finding]:
+    fact_periods = context.evidence.get_mentions("periods")
+    for mention in context.get_claimed_mentions("periods"):
+        if mention.source in context.evidence.groups or _is_duration(context, mention):
+            continue
+        if fact_periods:
+            fact_text = context.evidence.get_text(fact_periods[0].start, fact_periods[0].end)
+            message = "“{text}” changes the period. Your fact says “{fact_text}”."
+            yield context.build_finding(
+                "period", mention.start, mention.end, message, is_definite=True, fact_text=fact_text
+            )
+        elif mention.end - 1 not in context.stated_indexes:
+            yield context.build_finding("period", mention.start, mention.end, is_definite=False)
+
+    for measurement, source in context.get_traced_measurements():
+        if measurement.period and source.period and measurement.period != source.period:
+            message = "Your fact gives “{text}” for a different period."
+            indexes = measurement.indexes
+            yield context.build_finding(
+                "period", indexes.start, indexes.stop, message, is_definite=False
+            )
+
+
+def _is_duration(context: CheckContext, mention: Mention) -> bool:
+    """Match "within a year" and "a quarter of", which are not rates."""
+    line = context.line
+    return line.get_word(mention.start) in ("a", "an") and (
+        line.get_word(mention.start - 1) in ("in", "within", "for", "over", "under", "to", "than")
+        or mention.start in line.numeric_indexes
+    )

@@ -1,0 +1,129 @@
+"""Job titles that the candidate did not hold."""
+
+from collections.abc import Iterator
+
+from proofline.analysis.tracing.context import CheckContext
+from proofline.analysis.tracing.models import Finding, LineKind
+from proofline.analysis.tracing.passage import Passage
+from proofline.analysis.tracing.support import find_stated_indexes
+
+_MAX_TITLE_LENGTH = 6
+_ARTICLES = ("a", "an", "the", "its", "their")
+
+
+def check_titles(context: CheckContext) -> Iterator[Finding]:
+    titles = [Passage(fact.title) for fact in context.facts if fact.title]
+    for indexes in _find_claimed_titles(context):
+        if _is_in_fact_text(context, indexes) or any(
+            _is_same_title(context.line, indexes, title) for title in titles
+        ):
+            continue
+        held_titles = " and ".join(dict.fromkeys(title.original_text for title in titles))
+        message = "“{text}” isn't a title in your facts."
+        yield context.build_finding(
+            "title",
+            indexes.start,
+            indexes.stop,
+            message + (" Your title is {fact_text}." if titles else ""),
+            is_definite=context.line.tokens[indexes[-1]].is_capitalized,
+            fact_text=held_titles,
+        )
+
+
+def _find_claimed_titles(context: CheckContext) -> Iterator[range]:
+    line = context.line
+    for noun in context.get_claimed_mentions("title_noun"):
+        clause = line.get_clause(noun.start)
+        if noun.end in clause and line.is_listed(noun.end, "title_noun"):
+            continue
+        is_capitalized = line.tokens[noun.start].is_capitalized
+        start = noun.start
+        while (
+            start > max(clause.start, noun.start - _MAX_TITLE_LENGTH)
+            and line.is_content(start - 1)
+            and not line.is_listed(start - 1, "title_cue")
+            and not line.tokens[start - 1].text.endswith("'s")
+            and not line.tokens[start - 1].is_past_form
+            and (
+                line.tokens[start - 1].is_capitalized
+                or not is_capitalized
+                or line.is_listed(start - 1, "title_rank")
+            )
+        ):
+            start -= 1
+        end = _find_title_end(line, noun.end) if is_capitalized else noun.end
+        is_modifier = end in clause and line.is_content(end) and not line.tokens[end].is_verb_form
+        is_named_role = line.get_word(end) in ("role", "position", "job")
+        if is_named_role or (_follows_cue(context, start) and (is_capitalized or not is_modifier)):
+            yield range(start, end)
+
+
+def _find_title_end(line: Passage, end: int) -> int:
+    """Extend "Head" to "Head of Customer Success"."""
+    if line.get_word(end) != "of":
+        return end
+    stop = end + 1
+    while (
+        stop in line.get_clause(end)
+        and line.tokens[stop].is_capitalized
+        and line.get_word(stop) != "i"
+    ):
+        stop += 1
+    return stop if stop > end + 1 else end
+
+
+def _follows_cue(context: CheckContext, start: int) -> bool:
+    line = context.line
+    if start == 0:
+        return context.kind is LineKind.resume_summary
+    cue_index = start - 1
+    while cue_index > 0 and (
+        line.get_word(cue_index) in _ARTICLES or line.tokens[cue_index].text.endswith("'s")
+    ):
+        cue_index -= 1
+    is_example = line.get_word(cue_index - 1) in ("such", "well")
+    return line.is_listed(cue_index, "title_cue") and not is_example
+
+
+def _is_in_fact_text(context: CheckContext, indexes: range) -> bool:
+    """Match a title that a fact's own words give, such as a club office."""
+    line, evidence = context.line, context.evidence
+    content = line.get_content(indexes)
+    if not context.stated_indexes.issuperset(content):
+        return False
+    stems = {line.tokens[index].stem for index in content}
+    for clause in evidence.clauses:
+        clause_stems = {evidence.tokens[index].stem for index in clause}
+        if stems <= clause_stems and not _drops_limiter(line, indexes, evidence, clause):
+            return True
+    return False
+
+
+def _is_same_title(line: Passage, indexes: range, title: Passage) -> bool:
+    stated_indexes = find_stated_indexes(line, title)
+    named_indexes = [
+        index
+        for index in line.get_content(indexes)
+        if line.tokens[index].is_capitalized or not line.is_listed(index, "neutral")
+    ]
+    # "Head of Acme" names the employer, which the entity check covers.
+    return stated_indexes.issuperset(named_indexes) and not _drops_limiter(
+        line, indexes, title, range(len(title.tokens))
+    )
+
+
+def _drops_limiter(line: Passage, indexes: range, source: Passage, source_indexes: range) -> bool:
+    """Match "Product Manager" for "Associate Product Manager"."""
+    stems = {line.tokens[index].stem for index in range(max(indexes.start - 1, 0), indexes.stop)}
+    if any(line.tokens[index].text.isupper() for index in indexes):
+        return False
+    return any(
+        source.is_listed(index, "title_limiter")
+        and source.tokens[index].stem not in stems
+        and any(
+            source.tokens[near].stem in stems
+            for near in (index - 1, index + 1)
+            if near in source_indexes
+        )
+        for index in source_indexes
+    )

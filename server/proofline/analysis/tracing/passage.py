@@ -1,0 +1,154 @@
+import re
+from bisect import bisect_left
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from itertools import islice
+
+from proofline.analysis.tracing.date_parser import parse_dates
+from proofline.analysis.tracing.quantity_parser import parse_quantities
+from proofline.analysis.tracing.tokens import fold_punctuation, tokenize
+from proofline.analysis.tracing.vocabulary import Group, Mention, find_mentions
+
+_SENTENCE_BREAK = re.compile(r"[;\n!?|•]|\.\s")
+_CLAUSE_BREAK = re.compile(r"[,:()—]| [-–] ")
+
+
+class Passage:
+    """Text with its tokens, listed phrases, dates, quantities and clauses.
+
+    An index is a position in tokens; an offset is a position in text.
+    """
+
+    def __init__(self, text: str) -> None:
+        self.original_text = text
+        self.text = fold_punctuation(text)
+        self.tokens = tokenize(self.text)
+        self.stems = frozenset(token.stem for token in self.tokens)
+        self._token_ends = [token.end for token in self.tokens]
+
+        self.sources: list[set[str | Group]] = [set() for _ in self.tokens]
+        self._mentions: dict[str, list[Mention]] = defaultdict(list)
+        self.groups: set[Group] = set()
+        for mention in sorted(find_mentions(self.tokens), key=lambda mention: mention[1:]):
+            self._add_mention(mention)
+
+        self.dates = parse_dates(self.text)
+        date_indexes = {i for date in self.dates for i in self.get_indexes(date.start, date.end)}
+        self.quantities = [
+            quantity
+            for quantity in parse_quantities(self.text)
+            if date_indexes.isdisjoint(self.get_indexes(quantity.start, quantity.end))
+        ]
+        self.numeric_indexes = date_indexes | {
+            index
+            for quantity in self.quantities
+            for index in self.get_indexes(quantity.start, quantity.end)
+        }
+
+        self.clauses: list[range] = []
+        self.sentence_numbers: list[int] = []
+        self._clause_numbers: list[int] = []
+        self._split_clauses()
+
+    def get_indexes(self, start_offset: int, end_offset: int) -> range:
+        start = end = bisect_left(self._token_ends, start_offset + 1)
+        while end < len(self.tokens) and self.tokens[end].start < end_offset:
+            end += 1
+        return range(start, end)
+
+    def get_offsets(self, start: int, end: int) -> tuple[int, int]:
+        return self.tokens[start].start, self.tokens[end - 1].end
+
+    def get_text(self, start: int, end: int) -> str:
+        return self.original_text[slice(*self.get_offsets(start, end))]
+
+    def get_word(self, index: int) -> str:
+        return self.tokens[index].word if 0 <= index < len(self.tokens) else ""
+
+    def get_gap(self, index: int) -> str:
+        """Return the text between the token at index and the one before it."""
+        return self.text[self.tokens[index - 1].end if index else 0 : self.tokens[index].start]
+
+    def get_clause(self, index: int) -> range:
+        return self.clauses[self._clause_numbers[index]]
+
+    def get_mentions(self, *names: str) -> list[Mention]:
+        """Return the mentions of the named word lists or tables, in order of position."""
+        mentions = [mention for name in names for mention in self._mentions.get(name, ())]
+        return sorted(mentions, key=lambda mention: mention[1:]) if len(names) > 1 else mentions
+
+    def is_listed(self, index: int, *list_names: str) -> bool:
+        return 0 <= index < len(self.tokens) and not self.sources[index].isdisjoint(list_names)
+
+    def get_groups(self, index: int, *tables: str) -> set[Group]:
+        return {
+            source
+            for source in self.sources[index]
+            if isinstance(source, Group) and source.table in tables
+        }
+
+    def is_content(self, index: int) -> bool:
+        return not (
+            index in self.numeric_indexes
+            or self.is_listed(index, "function_word")
+            or self.tokens[index].is_slot
+        )
+
+    def get_content(self, indexes: Iterable[int], limit: int | None = None) -> list[int]:
+        return list(islice(filter(self.is_content, indexes), limit))
+
+    def get_content_after(self, index: int, limit: int) -> list[int]:
+        return self.get_content(range(index + 1, self.get_clause(index).stop), limit)
+
+    def get_content_before(self, index: int, limit: int) -> list[int]:
+        return self.get_content(range(index - 1, self.get_clause(index).start - 1, -1), limit)
+
+    def get_meanings(self, indexes: Iterable[int]) -> set[str | Group]:
+        """Return keys that are shared with the same words, their synonyms and abbreviations."""
+        meanings: set[str | Group] = set()
+        for index in indexes:
+            meanings.add(self.tokens[index].stem)
+            meanings.update(self.get_groups(index, "synonyms", "abbreviations"))
+        return meanings
+
+    def find_phrase(self, phrase: str) -> Iterator[range]:
+        stems = [token.stem for token in tokenize(fold_punctuation(phrase))]
+        if not stems or not self.stems.issuperset(stems):
+            return
+        for start in range(len(self.tokens)):
+            if stems == [token.stem for token in self.tokens[start : start + len(stems)]]:
+                yield range(start, start + len(stems))
+
+    def _add_mention(self, mention: Mention) -> None:
+        source = mention.source
+        indexes = range(mention.start, mention.end)
+        if any(self._is_punctuated(index) for index in indexes[1:]):
+            return
+        for index in indexes:
+            self.sources[index].add(source)
+        if isinstance(source, Group):
+            self.groups.add(source)
+        self._mentions[source.table if isinstance(source, Group) else source].append(mention)
+
+    def _is_punctuated(self, index: int) -> bool:
+        gap = self.get_gap(index)
+        return bool(_SENTENCE_BREAK.search(gap) or _CLAUSE_BREAK.search(gap))
+
+    def _split_clauses(self) -> None:
+        starts: list[int] = []
+        sentence_number = 0
+        for index in range(len(self.tokens)):
+            if index == 0 or self._is_punctuated(index) or self._opens_clause(index):
+                starts.append(index)
+            sentence_number += bool(_SENTENCE_BREAK.search(self.get_gap(index)))
+            self.sentence_numbers.append(sentence_number)
+            self._clause_numbers.append(len(starts) - 1)
+        self.clauses = list(map(range, starts, [*starts[1:], len(self.tokens)]))
+
+    def _opens_clause(self, index: int) -> bool:
+        if self.is_listed(index, "clause_opener"):
+            return True
+        if not self.is_listed(index, "verb_connector") or index + 1 == len(self.tokens):
+            return False
+        following = self.tokens[index + 1]
+        return following.is_verb_form or following.word in ("i", "i'm", "i've", "i'd", "co")

@@ -1,0 +1,89 @@
+"""Decides which words of a line the evidence accounts for."""
+
+from collections.abc import Iterator
+
+from proofline.analysis.tracing.passage import Passage
+from proofline.analysis.tracing.vocabulary import get_abbreviation_stems
+
+_MAX_ACRONYM_LENGTH = 6
+_SHARED_PREFIX_LENGTH = 6
+_MIN_ROOT_LENGTH = 5
+
+
+def find_stated_indexes(line: Passage, source: Passage) -> set[int]:
+    """Return the tokens of line that source has in any inflection, abbreviated or spelled out."""
+    stems = set(source.stems)
+    for group in source.groups:
+        if group.table == "abbreviations":
+            stems |= get_abbreviation_stems(group.row)
+    stems.update(_join_words(source, index) for index in range(len(source.tokens)))
+
+    source_initials = {initials for initials, _ in _list_initials(source)}
+    source_acronyms = {_get_acronym(source, index) for index in range(len(source.tokens))}
+    stated: set[int] = set()
+    for index, token in enumerate(line.tokens):
+        if token.stem in stems or _get_acronym(line, index) in source_initials:
+            stated.add(index)
+        if _join_words(line, index) in source.stems:
+            stated.update((index, index + 1))
+    for initials, indexes in _list_initials(line):
+        if initials in source_acronyms:
+            stated.update(indexes)
+    return stated
+
+
+def find_paraphrased_indexes(line: Passage, source: Passage) -> set[int]:
+    """Return the tokens of line for which source has a synonym, a cognate or a special case."""
+    prefixes = {stem[:_SHARED_PREFIX_LENGTH] for stem in source.stems}
+    roots = {stem[:_MIN_ROOT_LENGTH] for stem in source.stems}
+    unprefixed_stems = {_remove_prefix(stem) for stem in source.stems}
+    paraphrased: set[int] = set()
+    for index, token in enumerate(line.tokens):
+        stem = token.stem
+        is_cognate = _remove_prefix(stem) in unprefixed_stems or (
+            len(stem) >= _MIN_ROOT_LENGTH
+            and (
+                stem[:_SHARED_PREFIX_LENGTH] in prefixes
+                or stem in roots
+                or stem[:_MIN_ROOT_LENGTH] in source.stems
+            )
+        )
+        has_synonym = not source.groups.isdisjoint(line.get_groups(index, "synonyms"))
+        has_special_case = any(
+            group.side == 0 and group.get_other_side() in source.groups
+            for group in line.get_groups(index, "implications")
+        )
+        if is_cognate or has_synonym or has_special_case:
+            paraphrased.add(index)
+    return paraphrased
+
+
+def _remove_prefix(stem: str) -> str:
+    return stem[2:] if stem.startswith(("re", "co")) and len(stem) > _MIN_ROOT_LENGTH else stem
+
+
+def _join_words(passage: Passage, index: int) -> str:
+    """Return the stem that "on-site" or "fund raising" would have as one word."""
+    if index + 1 == len(passage.tokens):
+        return "-"
+    return passage.tokens[index].word + passage.tokens[index + 1].stem
+
+
+def _get_acronym(passage: Passage, index: int) -> str | None:
+    token = passage.tokens[index]
+    is_acronym = sum(map(str.isupper, token.text)) >= 2 and len(token.word) <= _MAX_ACRONYM_LENGTH
+    return token.word.replace("&", "") if is_acronym else None
+
+
+def _list_initials(passage: Passage) -> Iterator[tuple[str, range]]:
+    """Yield the initials of each run of words, with and without its function words."""
+    for clause in passage.clauses:
+        for start in passage.get_content(clause):
+            initials = content_initials = passage.tokens[start].word[:1]
+            for index in range(start + 1, min(start + _MAX_ACRONYM_LENGTH + 1, clause.stop)):
+                letter = passage.tokens[index].word[:1]
+                initials += letter
+                if passage.is_content(index):
+                    content_initials += letter
+                    yield initials, range(start, index + 1)
+                    yield content_initials, range(start, index + 1)

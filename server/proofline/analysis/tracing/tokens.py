@@ -1,0 +1,78 @@
+import re
+import unicodedata
+from dataclasses import dataclass
+from functools import lru_cache
+
+from proofline.analysis.lexicon import stem_word
+from proofline.analysis.tracing.data_files import read_table
+
+_SLOT = r"\[(?:name|school|employer)\]"
+_FORM_NAME = r"\b[A-Z]+-\d+[A-Z]?\b|\b\d+-[A-Z]\b"
+_DOTTED_INITIALS = r"\b(?:[A-Z][a-z]{0,3}\.[A-Z][a-z]{0,3}\b\.?(?:[A-Z]\.)*|e\.g\.|i\.e\.)"
+_LETTER_PAIR = r"\b[A-Za-z]/[A-Za-z]\b"
+_NUMBER = r"\d+(?:[.,]\d+)+[^\W_]*"
+_WORD = r"[^\W_](?:[^\W_]|[\u0300-\u036f]|[&'](?=[^\W_]))*(?:\+\+|#)?"
+_TOKEN = re.compile("|".join((_SLOT, _FORM_NAME, _DOTTED_INITIALS, _LETTER_PAIR, _NUMBER, _WORD)))
+
+_AMERICAN_SPELLINGS = (
+    (re.compile(r"(?<=\w{3})([iy])s(?=(?:e|es|ed|ing|ers?|ations?|ational)$)"), r"\1z"),
+    (re.compile(r"(?<=\w{3})our(?=(?:s|ed|ing|able|al)?$)"), "or"),
+    (re.compile(r"(?<=\w{2})tre(?=s?$)"), "ter"),
+    (re.compile(r"(?<=gram)me(?=s?$)"), ""),
+    (re.compile(r"(?<=\w{3}e)ll(?=(?:ed|ing)$)"), "l"),
+)
+_BASE_FORMS = {form: base[0] for base, forms in read_table("irregular_verbs") for form in forms}
+
+# Each character maps to one character, so offsets in the folded text hold in the original.
+_PUNCTUATION_FOLDING = str.maketrans("’‘\u00a0\u202f\u2009\u2010\u2011\u2212％", "''   ---%")
+
+
+@dataclass(frozen=True, slots=True)
+class Token:
+    text: str
+    word: str
+    stem: str
+    start: int
+    end: int
+
+    @property
+    def is_slot(self) -> bool:
+        return self.text.startswith("[")
+
+    @property
+    def is_capitalized(self) -> bool:
+        return not self.text.islower() and any(map(str.isupper, self.text))
+
+    @property
+    def is_past_form(self) -> bool:
+        return self.word in _BASE_FORMS or (len(self.word) > 3 and self.word.endswith("ed"))
+
+    @property
+    def is_verb_form(self) -> bool:
+        return self.is_past_form or (len(self.word) > 5 and self.word.endswith("ing"))
+
+
+def fold_punctuation(text: str) -> str:
+    return text.translate(_PUNCTUATION_FOLDING)
+
+
+def tokenize(text: str) -> list[Token]:
+    return [
+        Token(match[0], *_normalize_word(match[0]), *match.span())
+        for match in _TOKEN.finditer(text)
+    ]
+
+
+@lru_cache(maxsize=50_000)
+def _normalize_word(text: str) -> tuple[str, str]:
+    """Return the lower-case American spelling of text, without accents, and its stem."""
+    if text in ("US", "U.S", "U.S."):
+        return "usa", "usa"
+    letters = unicodedata.normalize("NFKD", text.casefold().removesuffix("'s"))
+    word = "".join(letter for letter in letters if not unicodedata.combining(letter))
+    word = word.replace(".", "").replace("-", "")
+    for pattern, replacement in _AMERICAN_SPELLINGS:
+        word = pattern.sub(replacement, word)
+    if len(text) > 2 and text.endswith("s") and text[:-1].isupper():
+        word = word.removesuffix("s")
+    return word, stem_word(_BASE_FORMS.get(word, word))
