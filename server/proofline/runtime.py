@@ -1,5 +1,6 @@
 """What an entry point hands to the API and the worker."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Annotated
 
@@ -12,7 +13,10 @@ from proofline.core.database import create_session_factory
 from proofline.core.rate_limits import RateLimiter
 from proofline.core.settings import Settings
 from proofline.core.task_queue import CeleryTaskQueue, TaskQueue, create_celery
+from proofline.integrations.app_stores.models import AppStore, StoreName
 from proofline.integrations.hiring_sites import Board, HiringSites
+from proofline.integrations.identity.models import IdentityProvider, ProviderName
+from proofline.integrations.llm import LlmClient
 from proofline.integrations.mail import Mailer
 
 REDIS_TIMEOUT_SECONDS = 2
@@ -23,6 +27,9 @@ class Integrations:
     """Clients of outside services."""
 
     mailer: Mailer
+    identity_providers: Mapping[ProviderName, IdentityProvider]
+    app_stores: Mapping[StoreName, AppStore]
+    llm: LlmClient
     hiring_sites: HiringSites
     employer_boards: list[Board]
 

@@ -3,13 +3,19 @@ from collections.abc import Callable
 import structlog
 from celery import Celery
 
+from proofline.accounts.tasks import DELETE_EXPIRED_CREDENTIALS
 from proofline.core.task_queue import Task, create_celery
+from proofline.credits.tasks import CONSUME_GRANTED_PURCHASES
+from proofline.drafts.tasks import FAIL_OVERDUE_DRAFTS, RUN_DRAFT
 from proofline.runtime import Runtime
 from proofline.searches.tasks import REFRESH_SEARCH_INDEX
 
 logger = structlog.get_logger()
 
-TASKS: list[Task] = [REFRESH_SEARCH_INDEX]
+TASKS: list[Task] = [
+    DELETE_EXPIRED_CREDENTIALS,
+    CONSUME_GRANTED_PURCHASES,
+RUN_DRAFT, FAIL_OVERDUE_DRAFTS, REFRESH_SEARCH_INDEX]
 
 
 def bind_task(task: Task, runtime: Runtime) -> Callable[..., None]:

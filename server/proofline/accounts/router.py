@@ -1,36 +1,38 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import delete
 
-from proofline.accounts import service, sign_in_codes
-from proofline.accounts.authentication import (
-    BearerToken,
-    CurrentUserId,
-    decode_session_id,
-    issue_token,
-)
+from proofline.accounts import rate_limits, service, sign_in_codes
+from proofline.accounts.authentication import BearerToken, CurrentUserId, decode_session_id
+from proofline.accounts.deletion import delete_user_data
+from proofline.accounts.nonces import issue_nonce
+from proofline.accounts.platform_sign_in import sign_in_with_id_token
 from proofline.accounts.schemas import (
     AccountResponse,
     AccountUpdate,
     CodeRequest,
     CodeVerification,
+    DeletionResponse,
+    NonceResponse,
+    PlatformSignIn,
     SessionResponse,
 )
 from proofline.core.errors import InvalidInputError
-from proofline.core.rate_limits import RateLimit
 from proofline.models.accounts import AuthSession, User
 from proofline.models.queries import lock_user
 from proofline.runtime import AppRuntime
 
 router = APIRouter(tags=["accounts"])
 
-CODES_PER_ADDRESS = RateLimit("codes", max_count=5, window_seconds=15 * 60)
+CODE_LIMIT = Depends(rate_limits.limit_client_codes)
+SIGN_IN_LIMIT = Depends(rate_limits.limit_client_sign_ins)
 
 
-@router.post("/auth/code", status_code=204)
+@router.post("/auth/code", status_code=204, dependencies=[CODE_LIMIT])
 async def request_code(runtime: AppRuntime, body: CodeRequest) -> None:
     def store_code() -> str:
-        runtime.rate_limiter.enforce_limit(CODES_PER_ADDRESS, subject=body.email)
+        for limit in (rate_limits.CODES_PER_EMAIL, rate_limits.DAILY_CODES_PER_EMAIL):
+            runtime.rate_limiter.enforce_limit(limit, subject=body.email)
         with runtime.sessions.begin() as session:
             return sign_in_codes.create_code(session, email=body.email)
 
@@ -44,17 +46,24 @@ async def request_code(runtime: AppRuntime, body: CodeRequest) -> None:
     )
 
 
-@router.post("/auth/verify")
+@router.post("/auth/verify", dependencies=[SIGN_IN_LIMIT])
 def verify_code(runtime: AppRuntime, body: CodeVerification) -> SessionResponse:
     with runtime.sessions.begin() as session:
         failure = sign_in_codes.consume_code(session, email=body.email, code=body.code)
         if failure is None:
             user = service.get_or_create_user(session, email=body.email)
-            return SessionResponse(
-                token=issue_token(session, runtime.settings, user_id=user.id),
-                account=service.build_account_response(session, runtime.settings, user=user),
-            )
+            return service.start_session(session, runtime.settings, user=user)
     raise InvalidInputError(failure, "The sign-in code was not accepted.")
+
+
+@router.post("/auth/nonce", dependencies=[SIGN_IN_LIMIT])
+def create_nonce(runtime: AppRuntime) -> NonceResponse:
+    return NonceResponse(nonce=issue_nonce(runtime))
+
+
+@router.post("/auth/platform", dependencies=[SIGN_IN_LIMIT])
+def verify_platform_sign_in(runtime: AppRuntime, body: PlatformSignIn) -> SessionResponse:
+    return sign_in_with_id_token(runtime, body)
 
 
 @router.delete("/auth/session", status_code=204)
@@ -79,3 +88,8 @@ def update_account(
         user = lock_user(session, user_id=user_id)
         service.apply_account_update(session, runtime.settings, user=user, update=body)
         return service.build_account_response(session, runtime.settings, user=user)
+
+
+@router.delete("/account")
+def delete_account(runtime: AppRuntime, user_id: CurrentUserId) -> DeletionResponse:
+    return delete_user_data(runtime, user_id=user_id)

@@ -3,9 +3,11 @@ from typing import Annotated
 from pydantic import AfterValidator, EmailStr, Field
 
 from proofline.core.schemas import ApiModel, Name, OptionalName
+from proofline.integrations.identity.models import ProviderName
 from proofline.models.accounts import Appearance
 
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Credential = Annotated[str, Field(min_length=1, max_length=8192)]
 Targets = Annotated[list[Name], Field(max_length=10)]
 
 
@@ -16,6 +18,17 @@ class CodeRequest(ApiModel):
 class CodeVerification(ApiModel):
     email: Email
     code: Annotated[str, Field(pattern=r"^[0-9]{6}$")]
+
+
+class NonceResponse(ApiModel):
+    nonce: str
+
+
+class PlatformSignIn(ApiModel):
+    provider: ProviderName
+    id_token: Credential
+    nonce: Credential
+    authorization_code: Credential | None = None
 
 
 class AccountResponse(ApiModel):
@@ -49,3 +62,9 @@ class AccountUpdate(ApiModel):
 class SessionResponse(ApiModel):
     token: str
     account: AccountResponse
+
+
+class DeletionResponse(ApiModel):
+    """`needsAppleRevocation`: the user must remove the app from their Apple Account themselves."""
+
+    needs_apple_revocation: bool

@@ -1,11 +1,14 @@
 from sqlalchemy import exists, select
+from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
-from proofline.accounts.schemas import AccountResponse, AccountUpdate
+from proofline.accounts.authentication import issue_token
+from proofline.accounts.schemas import AccountResponse, AccountUpdate, SessionResponse
 from proofline.core.errors import ConflictError
 from proofline.core.settings import Settings
 from proofline.credits.ledger import get_balance, grant_credits
 from proofline.models.accounts import User
+from proofline.models.base import generate_id
 from proofline.models.credits import CreditKind
 from proofline.models.facts import Job, Profile
 
@@ -13,11 +16,14 @@ SIGNUP_CREDIT_COUNT = 2
 
 
 def get_or_create_user(session: Session, *, email: str) -> User:
-    user = session.scalar(select(User).where(User.email == email))
-    if user is None:
-        user = User(email=email)
-        session.add(user)
-        session.flush()
+    """Return the locked user. Concurrent first sign-ins create one user and one signup grant."""
+    new_user_id = generate_id()
+    # On a duplicate, the no-op update waits for the other transaction instead of failing.
+    session.execute(
+        insert(User).values(id=new_user_id, email=email).on_duplicate_key_update(email=email)
+    )
+    user = session.scalars(select(User).where(User.email == email).with_for_update()).one()
+    if user.id == new_user_id:
         grant_credits(
             session,
             user_id=user.id,
@@ -26,6 +32,13 @@ def get_or_create_user(session: Session, *, email: str) -> User:
             ref=user.id,
         )
     return user
+
+
+def start_session(session: Session, settings: Settings, *, user: User) -> SessionResponse:
+    return SessionResponse(
+        token=issue_token(session, settings, user_id=user.id),
+        account=build_account_response(session, settings, user=user),
+    )
 
 
 def apply_account_update(

@@ -41,6 +41,7 @@ def consume_code(session: Session, *, email: str, code: str) -> CodeFailure | No
         return "too_many_attempts"
     if not pbkdf2_sha256.verify(code, stored_code.code_hash):
         stored_code.attempt_count += 1
-        return "wrong_code"
+        has_attempts_left = stored_code.attempt_count < MAX_ATTEMPT_COUNT
+        return "wrong_code" if has_attempts_left else "too_many_attempts"
     session.delete(stored_code)
     return None

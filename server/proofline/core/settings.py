@@ -29,6 +29,17 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     mail_sender: RequiredText
 
+    # The iOS bundle id and the Android package name.
+    app_identifier: str = "com.proofline.app"
+    # A platform sign-in or store whose settings are incomplete answers HTTP 503.
+    apple_team_id: str | None = None
+    apple_key_id: str | None = None
+    apple_private_key_path: FilePath | None = None
+    apple_app_id: int | None = None
+    apple_root_certificate_path: FilePath | None = None
+    google_web_client_id: str | None = None
+    google_service_account_path: FilePath | None = None
+
     llm_base_url: RequiredText
     llm_model: RequiredText
     llm_api_key: SecretStr | None = None

@@ -1,10 +1,12 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import String
+from sqlalchemy import String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from proofline.integrations.identity.models import ProviderName
 from proofline.models.base import (
+    TABLE_OPTIONS,
     Base,
     CreationTime,
     NameColumn,
@@ -47,6 +49,17 @@ class AuthSession(OwnedModel):
     __tablename__ = "auth_sessions"
 
     created_at: Mapped[CreationTime]
+
+
+class Identity(OwnedModel):
+    """An Apple or Google account that signs in as this user."""
+
+    __tablename__ = "identities"
+    __table_args__ = (UniqueConstraint("provider", "subject"), TABLE_OPTIONS)
+
+    provider: Mapped[ProviderName] = mapped_column(String(32))
+    subject: Mapped[str] = mapped_column(String(255))
+    encrypted_refresh_token: Mapped[str | None]
 
 
 class SignInCode(Base):
