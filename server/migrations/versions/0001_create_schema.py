@@ -360,28 +360,6 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
-        "questions",
-        sa.Column("id", sa.String(length=36), nullable=False),
-        sa.Column("user_id", sa.String(length=36), nullable=False),
-        sa.Column("posting_id", sa.String(length=36), nullable=False),
-        sa.Column("requirement", sa.Text(), nullable=False),
-        sa.Column("subject", sa.String(length=200), nullable=False),
-        sa.Column("answer", sa.Text(), nullable=True),
-        sa.Column("none", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["posting_id"],
-            ["postings.id"],
-            name=op.f("fk_questions_posting_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_questions_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_bin",
-    )
-    op.create_table(
         "contacts",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("user_id", sa.String(length=36), nullable=False),
@@ -487,6 +465,31 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "application_id", "connection", name=op.f("uq_outreach_notes_application_id_connection")
         ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "questions",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("posting_id", sa.String(length=36), nullable=False),
+        sa.Column("requirement", sa.Text(), nullable=False),
+        sa.Column("terms", sa.JSON(), nullable=False),
+        sa.Column("fact_id", sa.String(length=36), nullable=True),
+        sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["fact_id"], ["facts.id"], name=op.f("fk_questions_fact_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["posting_id"],
+            ["postings.id"],
+            name=op.f("fk_questions_posting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_questions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
