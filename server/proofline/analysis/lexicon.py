@@ -13,7 +13,7 @@ from functools import cache, lru_cache
 from importlib.resources import files
 from typing import Literal, NamedTuple, get_args
 
-import snowballstemmer
+import snowballstemmer  # type: ignore[import-untyped]
 
 SkillKind = Literal["skill", "tool", "method", "credential"]
 
@@ -22,8 +22,8 @@ _TOKEN = re.compile(rf"{_WORD}(?:&{_WORD})*(?:\+\+|#)?|&")
 _PHRASE_SEPARATOR = re.compile(r"[^\S\n]*[-‐‑–/]?[^\S\n]*|[.'’]")
 _ENDS_WITH_SENTENCE_BREAK = re.compile(r"(?:^|[.!?\n•*-])\s*$")
 _ENDS_WITH_SERIES_NAME = re.compile(r"(?:Series|Class|Phase|Plan) $")
-_CONTINUES_AS_LIST = re.compile(r"[^\S\n]*(?:$|[,;/()\n]|\.(?!\w)|(?:and|or|skills|models?)\b)")
-_CONTINUES_AS_NAME = re.compile(r"-(?!based|driven)\w| [A-Z][a-z]")
+_CONTINUES_AS_LIST = re.compile(r"[^\S\n]*(?:$|[,;/()\n]|\.(?!\w)|(?:and|or|skills|models?|VBA)\b)")
+_CONTINUES_AS_NAME = re.compile(r"-(?!based|driven)\w| (?!Pivot|Macro|Model|Stud)[A-Z][a-z]")
 _CONTEXT_LENGTH = 12
 # Their stems are different words: "digital markets" is not "digital marketing".
 _UNSTEMMED_WORDS = frozenset({"marketing", "accounting", "banking", "engineering", "operations"})
@@ -65,9 +65,14 @@ def find_skills(text: str) -> list[SkillMatch]:
     return matches
 
 
+def find_terms(text: str) -> frozenset[str]:
+    """Return every lexicon term in text, including those inside a longer match."""
+    return frozenset(match.term for match in _find_all_matches(text))
+
+
 def find_covered_keywords(text: str, keywords: Iterable[str]) -> list[str]:
     """Return the keywords that occur in text; a lexicon term may occur under any alias."""
-    terms = {match.term for match in _find_all_matches(text)}
+    terms = find_terms(text)
     stemmed_text = _join_stems(text)
     kind_by_term = _load_index().kind_by_term
     return [

@@ -10,7 +10,7 @@ from proofline.models.base import CreationTime, NameColumn, OwnedModel
 class Posting(OwnedModel):
     __tablename__ = "postings"
 
-    # The normalized link; None for text pasted without one.
+    # The link as the user gave it; None for text pasted without one.
     url: Mapped[str | None]
     title: Mapped[NameColumn]
     company: Mapped[NameColumn]
@@ -25,7 +25,10 @@ class Posting(OwnedModel):
 
 
 class Question(OwnedModel):
-    """A question about one posting. An application reaches it through its `posting_id`."""
+    """An answered question. An application reaches it through its `posting_id`.
+
+    Open questions are derived from the posting and the current facts, so they are not stored.
+    """
 
     __tablename__ = "questions"
 
@@ -33,6 +36,10 @@ class Question(OwnedModel):
         String(36), ForeignKey("postings.id", ondelete="CASCADE")
     )
     requirement: Mapped[str]
-    subject: Mapped[NameColumn]
-    answer: Mapped[str | None]
-    none: Mapped[bool] = mapped_column(default=False)
+    # The alternatives that were asked about, such as ["SQL", "Python"].
+    terms: Mapped[list[str]] = mapped_column(default=list)
+    # The answer; None for "I don't have this". Deleting the fact reopens the question.
+    fact_id: Mapped[str | None] = mapped_column(
+        String(36), ForeignKey("facts.id", ondelete="CASCADE")
+    )
+    answered_at: Mapped[CreationTime]

@@ -1,0 +1,145 @@
+"""Find the concrete things that a requirement asks for."""
+
+import re
+from collections.abc import Iterator
+from functools import lru_cache
+from itertools import pairwise
+from typing import NamedTuple
+
+from proofline.analysis.lexicon import find_skills
+from proofline.analysis.postings.lines import split_sentences
+from proofline.analysis.postings.vocabulary import compile_patterns, load_words
+
+# Alternatives: any one of them satisfies the requirement, as in "SQL, Python or R".
+Subject = tuple[str, ...]
+
+_CUE = compile_patterns("subjects", "cues")
+_SUBJECT_END = compile_patterns("subjects", "subject_ends")
+_PRIVATE_TOPIC = compile_patterns("subjects", "private_topics")
+_TRAIT_CUE = compile_patterns("subjects", "trait_cues")
+_DEGREE_CUE = compile_patterns("subjects", "degree_cues")
+_VAGUE_WORD = compile_patterns("subjects", "vague_words")
+_GENERIC_WORDS = load_words("subjects", "generic_words")
+_STOP_WORDS = load_words("subjects", "stop_words")
+
+_ACTIVITY_CUE = re.compile(r"\b(?:experience|track record of) (?=[a-z]{2,}ing\b)", re.IGNORECASE)
+_EXAMPLE_CUE = re.compile(r"\b(?:such as|like|e\.?g\.?|i\.e\.|for example|one (?:or more )?of)\W*")
+_EXPERIENCE_START = re.compile(r"\d|\b(?:experience|with|and (?:a|strong|proven))\b", re.IGNORECASE)
+_PUNCTUATION = re.compile(r"[():!?–—]|\.(?!\w)| - ")
+_LIST_ITEM = re.compile(r"(?:^|,? (?:and/or|and|or) |, ?)(?P<item>.+?)(?=,| (?:and/or|and|or) |$)")
+_LIST_SEPARATOR = re.compile(r"[,/(&]|\b(?:and|or)\b")
+_DISJUNCTION = re.compile(r"\bor\b|/")
+_OPEN_LIST_END = re.compile(r"[\w ,-]{0,40}?\b(?:or|etc)\b")
+_PROPER_NAME = re.compile(r"(?:[A-Z][\w+#.]+ ?){1,3}")
+_WORD = re.compile(r"[^\W_]+")
+_MAX_LIST_GAP_LENGTH = 45
+_MAX_PHRASE_WORD_COUNT = 9
+_MAX_PHRASE_LENGTH = 80
+_MAX_LIST_ITEM_WORD_COUNT = 3
+
+
+class _Mention(NamedTuple):
+    start: int
+    end: int
+    term: str
+
+
+@lru_cache(maxsize=4096)
+def find_subjects(requirement: str) -> tuple[Subject, ...]:
+    """Return what requirement names, leaving out traits, fields of study, visa status and pay."""
+    subjects: list[Subject] = []
+    for sentence in split_sentences(requirement):
+        for clause in sentence.split(";"):
+            if not _PRIVATE_TOPIC.search(clause):
+                text = _remove_traits_and_fields(clause)
+                subjects.extend(_group_mentions(text, _find_mentions(text)))
+    return tuple(dict.fromkeys(subjects))
+
+
+def list_content_words(text: str) -> list[str]:
+    return [word for word in _WORD.findall(text.casefold()) if word not in _STOP_WORDS]
+
+
+def is_proper_name(text: str) -> bool:
+    return bool(_PROPER_NAME.fullmatch(text))
+
+
+def _remove_traits_and_fields(clause: str) -> str:
+    for cue in (_TRAIT_CUE, _DEGREE_CUE):
+        if match := cue.search(clause):
+            resumption = _EXPERIENCE_START.search(clause, match.end())
+            clause = (
+                f"{clause[: match.end()]}: {clause[resumption.start() :] if resumption else ''}"
+            )
+    return clause
+
+
+def _find_mentions(text: str) -> list[_Mention]:
+    mentions = [_Mention(match.start, match.end, match.term) for match in find_skills(text)]
+    for cue in (_CUE, _EXAMPLE_CUE, _ACTIVITY_CUE):
+        for match in cue.finditer(text):
+            for phrase in _find_phrases(text, match.end(), cue, mentions):
+                if _is_concrete(phrase.term) and not _overlaps(phrase, mentions):
+                    mentions.append(phrase)
+    return sorted(mentions)
+
+
+def _find_phrases(
+    text: str, start: int, cue: re.Pattern[str], mentions: list[_Mention]
+) -> list[_Mention]:
+    """Return the candidates for a subject in the words that start at start."""
+    end_matches = (_PUNCTUATION.search(text, start), _SUBJECT_END.search(text, start))
+    end = min((match.start() for match in end_matches if match), default=len(text))
+    phrase = _Mention(start, end, text[start:end].strip(" ,"))
+    items = [
+        _Mention(start + match.start("item"), start + match.end("item"), match["item"].strip())
+        for match in _LIST_ITEM.finditer(phrase.term)
+    ]
+    names = [item for item in items if is_proper_name(item.term)]
+    if cue is _EXAMPLE_CUE:
+        return names
+    if cue is _ACTIVITY_CUE or phrase.term.partition(" ")[0].endswith("ing"):
+        return [phrase]
+    if "," in phrase.term or _overlaps(phrase, mentions) or len(names) > 1:
+        return [item for item in items if len(item.term.split()) <= _MAX_LIST_ITEM_WORD_COUNT]
+    return [phrase]
+
+
+def _overlaps(candidate: _Mention, mentions: list[_Mention]) -> bool:
+    return any(other.start < candidate.end and candidate.start < other.end for other in mentions)
+
+
+def _is_concrete(phrase: str) -> bool:
+    words = list_content_words(phrase)
+    is_short = len(phrase.split()) <= _MAX_PHRASE_WORD_COUNT and len(phrase) <= _MAX_PHRASE_LENGTH
+    # "Experience presenting to clients" is cut before "to", which leaves a verb without its object.
+    is_bare_verb = all(word.endswith("ing") and word in phrase for word in words)
+    is_specific = not _GENERIC_WORDS.issuperset(words) and not _VAGUE_WORD.search(phrase)
+    return is_short and is_specific and not is_bare_verb
+
+
+def _group_mentions(text: str, mentions: list[_Mention]) -> Iterator[Subject]:
+    """Yield a list of alternatives as one subject, and each item of any other list as its own."""
+    for run in _split_lists(text, mentions):
+        start, end = run[0].start, run[-1].end
+        lead_in = text[max(0, start - _MAX_LIST_GAP_LENGTH) : end]
+        terms = tuple(dict.fromkeys(mention.term for mention in run))
+        gaps = " ".join(text[left.end : right.start] for left, right in pairwise(run))
+        is_open_list = _OPEN_LIST_END.match(text, end) and " and " not in gaps
+        if _DISJUNCTION.search(gaps) or _EXAMPLE_CUE.search(lead_in) or is_open_list:
+            yield terms
+        else:
+            yield from ((term,) for term in terms)
+
+
+def _split_lists(text: str, mentions: list[_Mention]) -> list[list[_Mention]]:
+    runs: list[list[_Mention]] = []
+    for mention in mentions:
+        gap = text[runs[-1][-1].end : mention.start] if runs else ""
+        is_separated = _LIST_SEPARATOR.search(gap) or _EXAMPLE_CUE.search(gap)
+        starts_new_list = ")" in gap or _CUE.search(gap) or len(gap) > _MAX_LIST_GAP_LENGTH
+        if is_separated and not starts_new_list:
+            runs[-1].append(mention)
+        else:
+            runs.append([mention])
+    return runs
