@@ -18,8 +18,9 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', 'server/', 'build/', 'test-results/', '*.d.ts'],
-  settings: {'import/ignore': ['node_modules']},
+  // ESLint's parser cannot read the Flow interfaces in specs/; check:phone runs codegen on them.
+  ignorePatterns: ['android/', 'ios/', 'server/', 'build/', 'test-results/', '*.d.ts', 'specs/'],
+  settings: {'import/ignore': ['node_modules', '/specs/']},
   rules: {
     'import/named': 'error',
     'import/no-cycle': ['error', {ignoreExternal: true}],

@@ -7,7 +7,7 @@ const createPlatformProject = platform => ({
   fakeTimers: {enableGlobally: true},
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/setup.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|immer|react-redux))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@invertase|@notifee|immer|react-redux))',
   ],
   moduleNameMapper: {'\\.ttf$': '<rootDir>/src/testing/fontStub.js'},
 });

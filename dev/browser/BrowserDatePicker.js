@@ -17,6 +17,7 @@ export function BrowserDatePicker({
   isDark,
   accessibilityLabel,
 }) {
+  const colorScheme = isDark ? 'dark' : 'light';
   // The phone's wheel cannot produce an empty or out-of-range date, so neither is reported.
   const handleChange = ({target}) => target.validity.valid && onChange(target.value);
 
@@ -29,7 +30,7 @@ export function BrowserDatePicker({
       min={minimumDate}
       max={maximumDate}
       onChange={handleChange}
-      style={{...INPUT_STYLE, colorScheme: isDark ? 'dark' : 'light'}}
+      style={{...INPUT_STYLE, colorScheme}}
     />
   );
 }

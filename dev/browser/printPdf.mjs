@@ -1,14 +1,11 @@
-import {existsSync} from 'node:fs';
-
 import {chromium} from '@playwright/test';
 
-const SYSTEM_CHROMIUM_PATH = '/usr/bin/chromium';
+import {launchOptions} from '../../e2e/support/launchOptions.mjs';
+
 const PAGE_OBJECT_PATTERN = /\/Type\s*\/Page\b/g;
 
-/** Launches `CHROMIUM_PATH`, else the system's Chromium, else the one that Playwright installed. */
 export function launchChromium() {
-  const systemPath = existsSync(SYSTEM_CHROMIUM_PATH) ? SYSTEM_CHROMIUM_PATH : undefined;
-  return chromium.launch({executablePath: process.env.CHROMIUM_PATH ?? systemPath});
+  return chromium.launch(launchOptions);
 }
 
 /** Prints `html` on US Letter with scripts and the network disabled. */

@@ -1,7 +1,5 @@
 import {STORAGE_KEYS} from './storageKeys';
 
-export const SIGN_IN_OUTCOMES = ['success', 'cancelled', 'failed'];
-
 const DEFAULT_EMAIL = 'platform.user@example.com';
 
 /** Issues the unsigned tokens that the development server accepts. */
