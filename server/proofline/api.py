@@ -11,6 +11,7 @@ from proofline.core.logging import RequestLogMiddleware
 from proofline.core.schemas import ErrorResponse
 from proofline.credits import router as credits
 from proofline.drafts import router as drafts
+from proofline.drafts import word_router as word_export
 from proofline.facts import router as facts
 from proofline.postings import router as postings
 from proofline.runtime import Runtime
@@ -22,6 +23,7 @@ ROUTERS = [
     facts.router,
     postings.router,
     drafts.router,
+    word_export.router,
     applications.router,
     credits.router,
     searches.router,

@@ -3,9 +3,11 @@ import {createApplicationCalls} from './applications';
 import {createAuthCalls} from './auth';
 import {createHttpClient} from './createHttpClient';
 import {createCreditCalls} from './credits';
+import {createDocumentCalls} from './documents';
 import {createDraftCalls} from './drafts';
 import {createFactCalls} from './facts';
 import {createPostingCalls} from './postings';
+import {createSearchCalls} from './searches';
 
 export {ApiError, isTransientError} from './ApiError';
 
@@ -38,8 +40,10 @@ export function createApi({baseUrl, adapter}) {
     ...createApplicationCalls(http),
     ...createAuthCalls(http),
     ...createCreditCalls(http),
+    ...createDocumentCalls(http),
     ...createDraftCalls(http),
     ...createFactCalls(http),
     ...createPostingCalls(http),
+    ...createSearchCalls(http),
   };
 }

@@ -1,3 +1,66 @@
-import {Screen} from '../../components';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {EmptyState, IconButton, QueryState, Screen, UnderlineTabs} from '../../components';
+import {DOCUMENT_KINDS} from '../../documents/content';
+import {useDraftQuery} from '../../queries/drafts';
+import {spacing} from '../../theme';
+import {PagePreview, PageSkeleton} from './PagePreview';
+import {PreviewFooter} from './PreviewFooter';
 
-export const DocumentPreviewScreen = () => <Screen title="DocumentPreview" />;
+export function DocumentPreviewScreen({route}) {
+  const {t} = useTranslation('documents');
+  const draftQuery = useDraftQuery(route.params.draftId);
+  const [kind, setKind] = useState(route.params.document);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const draft = draftQuery.data?.documents ? draftQuery.data : null;
+
+  return (
+    <Screen
+      title={t('preview.title')}
+      subtitle={
+        draft &&
+        t('preview.subtitle', {company: draft.company, layout: t(`layouts.${draft.layout}`)})
+      }
+      scrollable={false}
+      offlineMessage={draft?.isApproved ? t('preview.offline') : undefined}
+      headerRight={
+        <IconButton
+          icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+          size={24}
+          color="accent"
+          label={t(isZoomed ? 'preview.zoomOut' : 'preview.zoomIn')}
+          disabled={!draft}
+          onPress={() => setIsZoomed(!isZoomed)}
+          style={styles.zoomButton}
+        />
+      }
+      headerBottom={
+        <UnderlineTabs
+          options={DOCUMENT_KINDS.map(value => ({value, label: t(`names.${value}`)}))}
+          value={kind}
+          onChange={setKind}
+        />
+      }
+      footer={draft && <PreviewFooter draft={draft} kind={kind} />}>
+      <QueryState query={draftQuery} skeleton={<PageSkeleton />} style={styles.state}>
+        {() =>
+          draft ? (
+            <PagePreview draft={draft} kind={kind} isZoomed={isZoomed} />
+          ) : (
+            <EmptyState
+              title={t('preview.notReadyTitle')}
+              message={t('preview.notReadyMessage')}
+              style={styles.state}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  zoomButton: {marginRight: -spacing.sm},
+  state: {paddingHorizontal: spacing.xl},
+});

@@ -1,0 +1,3 @@
+export const createDocumentCalls = http => ({
+  exportWordDocument: ({draftId, ...body}) => http.post(`/drafts/${draftId}/word-export`, body),
+});
