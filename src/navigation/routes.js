@@ -13,9 +13,9 @@ export const ROUTES = {
   Facts: 'Facts',
   Settings: 'Settings',
 
-  /** Params: `{url?, fromQueue?}` */
+  /** Params: `{url?, fromQueue?, startedCompany?}` */
   PasteLink: 'PasteLink',
-  /** Params: `{postingId, fromQueue?}` */
+  /** Params: `{postingId, queuedUrl?}` */
   Questions: 'Questions',
   /** Params: `{draftId}` */
   Drafting: 'Drafting',

@@ -1,0 +1,23 @@
+import {StyleSheet, View} from 'react-native';
+import {InitialAvatar, Text} from '../../components';
+import {spacing} from '../../theme';
+
+export function RoleHeading({title, company, location, variant = 'subtitle', right, style}) {
+  return (
+    <View style={[styles.row, style]}>
+      <InitialAvatar name={company} />
+      <View style={styles.texts}>
+        <Text variant={variant}>{title}</Text>
+        <Text variant={variant === 'title' ? 'body' : 'caption'} color="textSecondary">
+          {[company, location].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      {right}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  texts: {flex: 1, marginRight: -spacing.xs},
+});

@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {Button, Sheet, TagInput} from '../../components';
+
+const INPUT_LIMITS = {maxCount: 10, maxLength: 200};
+
+export function TargetsSheet({targets, onChange, ...sheetProps}) {
+  const {t} = useTranslation('searches');
+  return (
+    <Sheet
+      title={t('targets.title')}
+      footer={<Button label={t('done')} onPress={sheetProps.onClose} />}
+      {...sheetProps}>
+      {['titles', 'cities'].map(name => (
+        <TagInput
+          key={name}
+          {...INPUT_LIMITS}
+          label={t(`targets.${name}.label`)}
+          placeholder={t(`targets.${name}.placeholder`)}
+          suggestions={t(`targets.${name}.suggestions`, {returnObjects: true})}
+          values={targets[name]}
+          onChange={values => onChange({...targets, [name]: values})}
+        />
+      ))}
+    </Sheet>
+  );
+}
