@@ -16,6 +16,7 @@ from redis import Redis, RedisError
 from sqlalchemy.exc import OperationalError
 
 from dev import database
+from dev.fake_model.endpoint import FakeModel, create_model_router
 from dev.inbox import Inbox
 from dev.integrations import create_dev_integrations
 from dev.panel import create_panel_router
@@ -90,6 +91,7 @@ def main() -> None:
     runtime = create_runtime(settings, create_dev_integrations(settings))
     refresh_boards(runtime)
     app = create_app(runtime)
+    app.include_router(create_model_router(FakeModel()))
     app.include_router(create_panel_router(inbox))
     app.add_middleware(
         CORSMiddleware,

@@ -15,7 +15,10 @@ logger = structlog.get_logger()
 TASKS: list[Task] = [
     DELETE_EXPIRED_CREDENTIALS,
     CONSUME_GRANTED_PURCHASES,
-RUN_DRAFT, FAIL_OVERDUE_DRAFTS, REFRESH_SEARCH_INDEX]
+    RUN_DRAFT,
+    FAIL_OVERDUE_DRAFTS,
+    REFRESH_SEARCH_INDEX,
+]
 
 
 def bind_task(task: Task, runtime: Runtime) -> Callable[..., None]:

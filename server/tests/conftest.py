@@ -9,9 +9,11 @@ from dev.inbox import Inbox
 from dev.integrations import create_dev_integrations
 from dev.settings import create_dev_settings
 from proofline.api import create_app
+from proofline.integrations.llm import LlmClient
 from proofline.models.base import Base
 from proofline.runtime import create_runtime
 from tests.support.accounts import sign_in_client
+from tests.support.scripted_model import ScriptedModel
 from tests.support.task_queue import RecordingTaskQueue
 
 
@@ -34,6 +36,8 @@ def base_runtime(inbox):
         smtp_port=inbox.port,
         smtp_security="none",
         draft_cancel_window_seconds=0,
+        llm_response_format="json_schema",
+        llm_retry_delay_seconds=0,
     )
     database.create_database(settings.database_url)
     database.migrate_database(settings.database_url)
@@ -42,9 +46,15 @@ def base_runtime(inbox):
 
 
 @pytest.fixture
-def integrations(base_runtime):
+def fake_llm():
+    return ScriptedModel(delay_seconds=0)
+
+
+@pytest.fixture
+def integrations(base_runtime, fake_llm):
     """Override this fixture in a test module to replace one integration."""
-    return base_runtime.integrations
+    llm = LlmClient(base_runtime.settings, fake_llm.create_transport())
+    return dataclasses.replace(base_runtime.integrations, llm=llm)
 
 
 @pytest.fixture

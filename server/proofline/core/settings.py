@@ -49,6 +49,7 @@ class Settings(BaseSettings):
         "max_completion_tokens"
     )
     llm_token_limit: int = 16_000
+    llm_retry_delay_seconds: float = 1
 
     extra_boards_path: FilePath | None = None
 

@@ -1,0 +1,117 @@
+"""Runs the rule checker against a snapshot, and converts findings for storage and the API."""
+
+from dataclasses import asdict
+from typing import Any
+
+from proofline.analysis.tracing import CitedFact, LineKind, PostingContext, check_line
+from proofline.drafts.schemas import FindingResponse
+from proofline.drafts.snapshot import Snapshot
+from proofline.models.drafts import PIVOT_SECTIONS, ChangeType, DraftLine, Section
+
+StoredFinding = dict[str, Any]
+
+
+def resolve_citations(snapshot: Snapshot, cited_ids: list[str]) -> list[CitedFact]:
+    """Return the cited facts and headings. Ids that `snapshot` lacks are skipped."""
+    citations = []
+    for cited_id in cited_ids:
+        fact = snapshot.facts_by_id.get(cited_id)
+        entry = snapshot.entries_by_id.get(fact.entry_id or "" if fact else cited_id)
+        text = fact.text if fact else ""
+        if entry:
+            citations.append(
+                CitedFact(text, entry.organization, entry.title, entry.start_date, entry.end_date)
+            )
+        elif fact:
+            citations.append(CitedFact(text))
+    return citations
+
+
+def check_text(
+    snapshot: Snapshot,
+    text: str,
+    *,
+    kind: LineKind,
+    cited_ids: list[str],
+    entry_id: str | None = None,
+) -> list[StoredFinding]:
+    citations = resolve_citations(snapshot, cited_ids)
+    entry = snapshot.entries_by_id.get(entry_id or "")
+    findings = check_line(
+        text,
+        kind=kind,
+        facts=citations,
+        posting=PostingContext(
+            snapshot.company, snapshot.role_title, snapshot.keywords, snapshot.posting_text
+        ),
+        unknown_citation_count=len(cited_ids) - len(citations),
+        printed_under=entry.organization if entry else None,
+    )
+    return [asdict(finding) for finding in findings]
+
+
+def check_user_text(
+    snapshot: Snapshot,
+    text: str,
+    *,
+    kind: LineKind,
+    cited_ids: list[str],
+    entry_id: str | None = None,
+) -> list[StoredFinding]:
+    """Check an edit. The user cites nothing, so any fact that fits the line may support it."""
+    known_ids = [cited_id for cited_id in cited_ids if resolve_citations(snapshot, [cited_id])]
+    findings = check_text(snapshot, text, kind=kind, cited_ids=known_ids, entry_id=entry_id)
+    if not findings:
+        return []
+    if kind == LineKind.resume_bullet:
+        related_ids = [fact.id for fact in snapshot.facts if fact.entry_id == entry_id]
+    else:
+        related_ids = [*snapshot.facts_by_id, *snapshot.entries_by_id]
+    all_ids = list(dict.fromkeys([*known_ids, *related_ids]))
+    remaining = check_text(snapshot, text, kind=kind, cited_ids=all_ids, entry_id=entry_id)
+    return min(findings, remaining, key=len)
+
+
+def get_line_kind(line: DraftLine) -> LineKind:
+    if line.section == Section.LETTER:
+        return LineKind.cover_letter
+    return LineKind.resume_summary if line.section in PIVOT_SECTIONS else LineKind.resume_bullet
+
+
+def check_new_text(snapshot: Snapshot, line: DraftLine) -> list[StoredFinding]:
+    is_own_fact = line.change_type == ChangeType.UNCHANGED and line.original_text is not None
+    if is_own_fact or line.change_type == ChangeType.REMOVED:
+        return []
+    return check_text(
+        snapshot,
+        line.new_text,
+        kind=get_line_kind(line),
+        cited_ids=line.fact_ids,
+        entry_id=line.entry_id,
+    )
+
+
+def check_edited_text(snapshot: Snapshot, line: DraftLine) -> list[StoredFinding]:
+    if not line.edited_text:
+        return []
+    return check_user_text(
+        snapshot,
+        line.edited_text,
+        kind=get_line_kind(line),
+        cited_ids=line.fact_ids,
+        entry_id=line.entry_id,
+    )
+
+
+def build_finding_responses(text: str, findings: list[StoredFinding]) -> list[FindingResponse]:
+    def to_utf16_offset(index: int) -> int:
+        return len(text[:index].encode("utf-16-le")) // 2
+
+    return [
+        FindingResponse(
+            start=to_utf16_offset(finding["start"]),
+            end=to_utf16_offset(finding["end"]),
+            message=finding["message"],
+        )
+        for finding in findings
+    ]

@@ -1,0 +1,91 @@
+"""Turns the model's answers into checked lines. Headings never come from an answer."""
+
+from proofline.drafts.answers import BulletChange, LetterAnswer, ResumeAnswer, WrittenLine
+from proofline.drafts.findings import check_new_text
+from proofline.drafts.payloads import References
+from proofline.drafts.snapshot import Snapshot, SnapshotFact
+from proofline.models.drafts import ChangeType, Decision, DraftLine, Section
+
+MAX_SKILL_LINE_COUNT = 3
+
+
+class LineBuilder:
+    def __init__(self, snapshot: Snapshot) -> None:
+        self._snapshot = snapshot
+        self._references = References(snapshot)
+
+    def build_resume_lines(self, answer: ResumeAnswer) -> list[DraftLine]:
+        changes = {self._references.get_id(change.fact): change for change in answer.changes}
+        bullets = [
+            self._build_bullet(fact, changes.get(fact.id))
+            for fact in self._snapshot.facts
+            if fact.is_on_resume
+        ]
+        additions = [
+            self._build_addition(addition, self._references.get_id(addition.entry))
+            for addition in answer.additions
+        ]
+        summary = self._build_added_line(answer.summary, Section.SUMMARY)
+        skill_lines = [
+            self._build_added_line(line, Section.SKILLS)
+            for line in answer.skill_lines[:MAX_SKILL_LINE_COUNT]
+        ]
+        return bullets + [line for line in (*additions, summary, *skill_lines) if line.new_text]
+
+    def build_letter_lines(self, answer: LetterAnswer) -> list[DraftLine]:
+        return [
+            self._build_added_line(sentence, Section.LETTER, paragraph_index=paragraph_index)
+            for paragraph_index, paragraph in enumerate(answer.paragraphs)
+            for sentence in paragraph.sentences
+            if sentence.text
+        ]
+
+    def _build_bullet(self, fact: SnapshotFact, change: BulletChange | None) -> DraftLine:
+        line = DraftLine(
+            section=self._get_section(fact.entry_id),
+            entry_id=fact.entry_id,
+            original_fact_id=fact.id,
+            original_text=fact.text,
+            change_type=ChangeType.UNCHANGED,
+            new_text=fact.text,
+            reason="",
+            fact_ids=[fact.id],
+        )
+        if change and change.action == "remove":
+            line.change_type, line.new_text, line.reason = ChangeType.REMOVED, "", change.reason
+        elif change and change.text not in ("", fact.text):
+            line.change_type = ChangeType.REWORDED
+            line.new_text, line.reason = change.text, change.reason
+            line.fact_ids = self._references.get_ids([change.fact, *change.cites])
+        return self._finish_line(line)
+
+    def _build_addition(self, addition: WrittenLine, entry_id: str) -> DraftLine:
+        known_id = entry_id if entry_id in self._snapshot.entries_by_id else None
+        return self._build_added_line(addition, self._get_section(known_id), entry_id=known_id)
+
+    def _build_added_line(
+        self,
+        written: WrittenLine,
+        section: Section,
+        *,
+        entry_id: str | None = None,
+        paragraph_index: int = 0,
+    ) -> DraftLine:
+        line = DraftLine(
+            section=section,
+            entry_id=entry_id,
+            change_type=ChangeType.ADDED,
+            new_text=written.text,
+            reason=written.reason,
+            fact_ids=self._references.get_ids(written.cites),
+        )
+        return self._finish_line(line, paragraph_index=paragraph_index)
+
+    def _get_section(self, entry_id: str | None) -> Section:
+        return self._snapshot.entries_by_id[entry_id].section if entry_id else Section.ADDITIONAL
+
+    def _finish_line(self, line: DraftLine, *, paragraph_index: int = 0) -> DraftLine:
+        line.paragraph_index = paragraph_index
+        line.decision = Decision.PENDING
+        line.findings = check_new_text(self._snapshot, line)
+        return line

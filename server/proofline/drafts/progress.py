@@ -1,0 +1,96 @@
+"""Live progress. Redis only signals a change; the socket reads each state from MySQL."""
+
+import asyncio
+from contextlib import suppress
+
+import redis.asyncio
+import structlog
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi.concurrency import run_in_threadpool
+from pydantic import ValidationError
+from redis import RedisError
+from sqlalchemy import select
+
+from proofline.accounts.authentication import authenticate_token
+from proofline.core.errors import ApiError, NotFoundError, UnauthorizedError
+from proofline.core.schemas import ApiModel
+from proofline.drafts.schemas import DraftProgress
+from proofline.models.drafts import ACTIVE_STATUSES, Draft
+from proofline.runtime import AppRuntime, Runtime
+
+logger = structlog.get_logger()
+router = APIRouter()
+
+TOKEN_TIMEOUT_SECONDS = 10
+POLL_INTERVAL_SECONDS = 5
+# A refusal closes the socket with this number plus the HTTP status.
+CLOSE_CODE_BASE = 4000
+
+
+class TokenMessage(ApiModel):
+    token: str
+
+
+def get_channel_name(runtime: Runtime, draft_id: str) -> str:
+    return f"{runtime.settings.redis_key_prefix}draft:{draft_id}"
+
+
+def publish_progress(runtime: Runtime, *, draft_id: str) -> None:
+    try:
+        runtime.redis.publish(get_channel_name(runtime, draft_id), "")
+    except RedisError:
+        logger.warning("progress_not_published")
+
+
+def load_progress(runtime: Runtime, token: str, draft_id: str) -> DraftProgress:
+    user_id = authenticate_token(runtime, token)
+    with runtime.sessions() as session:
+        row = session.execute(
+            select(Draft.status, Draft.step).filter_by(id=draft_id, user_id=user_id)
+        ).first()
+    if row is None:
+        raise NotFoundError("Draft")
+    return DraftProgress.model_validate(row)
+
+
+async def receive_token(websocket: WebSocket) -> str:
+    try:
+        async with asyncio.timeout(TOKEN_TIMEOUT_SECONDS):
+            message = await websocket.receive()
+        return TokenMessage.model_validate_json(message.get("text") or "").token
+    except (TimeoutError, ValidationError) as error:
+        raise UnauthorizedError from error
+
+
+async def send_progress(websocket: WebSocket, runtime: Runtime, draft_id: str) -> None:
+    token = await receive_token(websocket)
+    async with (
+        redis.asyncio.Redis.from_url(runtime.settings.redis_url) as client,
+        client.pubsub() as subscription,
+    ):
+        await subscription.subscribe(get_channel_name(runtime, draft_id))
+        sent_progress = None
+        while sent_progress is None or sent_progress.status in ACTIVE_STATUSES:
+            # The first message confirms the subscription, so no later change is missed.
+            await subscription.get_message(timeout=POLL_INTERVAL_SECONDS)
+            progress = await run_in_threadpool(load_progress, runtime, token, draft_id)
+            if progress != sent_progress:
+                await websocket.send_text(progress.model_dump_json())
+                sent_progress = progress
+
+
+@router.websocket("/drafts/{draft_id}/progress")
+async def stream_progress(websocket: WebSocket, runtime: AppRuntime, draft_id: str) -> None:
+    await websocket.accept()
+    close_code = 1000
+    try:
+        await send_progress(websocket, runtime, draft_id)
+    except ApiError as error:
+        close_code = CLOSE_CODE_BASE + error.status_code
+    except RedisError:
+        close_code = CLOSE_CODE_BASE + 503
+    except WebSocketDisconnect:
+        return
+    # Closing raises if the client has already gone.
+    with suppress(RuntimeError, WebSocketDisconnect):
+        await websocket.close(close_code)

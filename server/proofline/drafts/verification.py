@@ -1,0 +1,62 @@
+"""Round two: a model judges each line against its cited facts, without seeing the posting."""
+
+from dataclasses import asdict
+from typing import Any
+
+from proofline.analysis.tracing import Finding
+from proofline.drafts.answers import Verdict, VerificationAnswer
+from proofline.drafts.findings import StoredFinding, resolve_citations
+from proofline.drafts.snapshot import Snapshot
+from proofline.models.applications import OutreachNote
+from proofline.models.drafts import ChangeType, DraftLine
+
+Verifiable = DraftLine | OutreachNote
+
+
+def select_verifiable(lines: list[DraftLine], notes: list[OutreachNote]) -> list[Verifiable]:
+    """Return the written text that has no definite finding, since no verdict can clear one."""
+    written_types = (ChangeType.REWORDED, ChangeType.ADDED)
+    items: list[Verifiable] = [line for line in lines if line.change_type in written_types]
+    return [
+        item
+        for item in [*items, *notes]
+        if not any(finding["is_definite"] for finding in item.findings)
+    ]
+
+
+def get_written_text(item: Verifiable) -> str:
+    return item.new_text if isinstance(item, DraftLine) else item.text
+
+
+def build_verification_payload(snapshot: Snapshot, items: list[Verifiable]) -> dict[str, Any]:
+    return {
+        "lines": [
+            {
+                "line": number,
+                "kind": item.section if isinstance(item, DraftLine) else "note",
+                "text": get_written_text(item),
+                "facts": [
+                    {name: value for name, value in asdict(citation).items() if value}
+                    for citation in resolve_citations(snapshot, item.fact_ids)
+                ],
+            }
+            for number, item in enumerate(items, 1)
+        ]
+    }
+
+
+def apply_verdicts(items: list[Verifiable], answer: VerificationAnswer) -> None:
+    """Clear or flag each item. An item without a verdict keeps its findings."""
+    verdicts = {verdict.line: verdict for verdict in answer.verdicts}
+    for number, item in enumerate(items, 1):
+        if verdict := verdicts.get(number):
+            text = get_written_text(item)
+            item.findings = [] if verdict.is_supported else [build_finding(text, verdict)]
+
+
+def build_finding(text: str, verdict: Verdict) -> StoredFinding:
+    is_quoted = bool(verdict.unsupported_text) and verdict.unsupported_text in text
+    span = verdict.unsupported_text if is_quoted else text
+    start = text.index(span)
+    message = verdict.explanation or f"“{span}” isn't in your facts."
+    return asdict(Finding("verification", start, start + len(span), message, is_definite=True))

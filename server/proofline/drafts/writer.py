@@ -1,0 +1,132 @@
+"""The two model rounds of a draft. Nothing here touches the database."""
+
+import asyncio
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import cache
+from importlib.resources import files
+
+import structlog
+
+from proofline.core.clock import get_current_time
+from proofline.drafts import payloads, verification
+from proofline.drafts.answers import LetterAnswer, ResumeAnswer, VerificationAnswer
+from proofline.drafts.line_builder import LineBuilder
+from proofline.drafts.notes import build_note, get_note_budgets
+from proofline.drafts.snapshot import Snapshot
+from proofline.integrations.llm import LlmClient, ModelError
+from proofline.models.applications import Connection, OutreachNote
+from proofline.models.drafts import DraftLine, Section
+from proofline.models.postings import Posting
+
+logger = structlog.get_logger()
+
+# Verification ends this long before the deadline, so that the draft can still be stored.
+STORAGE_MARGIN = timedelta(seconds=3)
+
+
+@dataclass(frozen=True)
+class DraftInput:
+    snapshot: Snapshot
+    posting: Posting
+    school: str
+    deadline_at: datetime
+    instruction: str | None
+    previous_lines: list[DraftLine]
+
+
+@dataclass(frozen=True)
+class WrittenDraft:
+    lines: list[DraftLine]
+    notes: list[OutreachNote]
+    mentioned_fact_ids: set[str]
+
+
+@cache
+def load_prompt(*names: str) -> str:
+    directory = files("proofline.drafts") / "prompts"
+    return "\n".join((directory / f"{name}.md").read_text(encoding="utf-8") for name in names)
+
+
+def create_timeout(deadline_at: datetime) -> asyncio.Timeout:
+    return asyncio.timeout((deadline_at - get_current_time()).total_seconds())
+
+
+async def write_documents(llm: LlmClient, draft_input: DraftInput) -> WrittenDraft:
+    """Run round one and the rule checker. Raise ModelError or TimeoutError."""
+    snapshot = draft_input.snapshot
+    resume_payload = payloads.build_base_payload(snapshot, draft_input.posting)
+    letter_payload = resume_payload | payloads.build_letter_fields(
+        snapshot, school=draft_input.school
+    )
+    revision_prompts = []
+    if draft_input.instruction:
+        revision_prompts.append("revision")
+        for payload, is_letter in ((resume_payload, False), (letter_payload, True)):
+            payload["revision"] = payloads.describe_revision(
+                snapshot,
+                instruction=draft_input.instruction,
+                previous_lines=[
+                    line
+                    for line in draft_input.previous_lines
+                    if (line.section == Section.LETTER) == is_letter
+                ],
+            )
+
+    async with create_timeout(draft_input.deadline_at):
+        resume, letter = await asyncio.gather(
+            llm.request_answer(
+                instructions=load_prompt("evidence", "resume", *revision_prompts),
+                payload=resume_payload,
+                answer_type=ResumeAnswer,
+            ),
+            llm.request_answer(
+                instructions=load_prompt("evidence", "letter", *revision_prompts),
+                payload=letter_payload,
+                answer_type=LetterAnswer,
+            ),
+        )
+    return build_written_draft(draft_input, resume, letter)
+
+
+def build_written_draft(
+    draft_input: DraftInput, resume: ResumeAnswer, letter: LetterAnswer
+) -> WrittenDraft:
+    snapshot = draft_input.snapshot
+    builder = LineBuilder(snapshot)
+    references = payloads.References(snapshot)
+    budgets = get_note_budgets(snapshot, school=draft_input.school)
+    written_notes = {
+        Connection.ALUMNI: letter.alumni_note,
+        Connection.FORMER_COLLEAGUE: letter.former_colleague_note,
+    }
+    return WrittenDraft(
+        lines=builder.build_resume_lines(resume) + builder.build_letter_lines(letter),
+        notes=[
+            build_note(
+                snapshot,
+                connection=connection,
+                text=note.text,
+                cited_ids=references.get_ids(note.cites),
+                budget=budgets[connection],
+            )
+            for connection, note in written_notes.items()
+        ],
+        mentioned_fact_ids={references.get_id(change.fact) for change in resume.changes},
+    )
+
+
+async def verify_documents(llm: LlmClient, draft_input: DraftInput, written: WrittenDraft) -> None:
+    """Run round two. If it fails, uncertain findings stay flagged and the draft still arrives."""
+    items = verification.select_verifiable(written.lines, written.notes)
+    try:
+        async with create_timeout(draft_input.deadline_at - STORAGE_MARGIN):
+            answer = await llm.request_answer(
+                instructions=load_prompt("verification"),
+                payload=verification.build_verification_payload(draft_input.snapshot, items),
+                answer_type=VerificationAnswer,
+            )
+    except (ModelError, TimeoutError) as error:
+        logger.warning("verification_failed", cause=repr(error))
+    else:
+        verification.apply_verdicts(items, answer)
