@@ -1,7 +1,7 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import axios from 'axios';
 import {useState} from 'react';
-import {QUERY_CACHE_KEY} from '../../src/queries/persistence';
+import {removePersistedCache} from '../../src/queries/persistence';
 import {BILLING_OUTCOMES} from '../fakes/createFakeBilling';
 import {STORAGE_KEYS} from '../fakes/storageKeys';
 import {API_URL} from './apiUrl';
@@ -66,7 +66,7 @@ export function SignInCodeSection() {
 async function storeDemoSession() {
   const {token} = (await http.post('/dev/demo-account', {})).data;
   const account = (await http.get('/account', {headers: {Authorization: `Bearer ${token}`}})).data;
-  localStorage.removeItem(QUERY_CACHE_KEY);
+  await removePersistedCache();
   for (const [key, value] of Object.entries(
     getSessionStorageItems({token, accountId: account.id}),
   )) {

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
+import {chunkedStorage} from './chunkedStorage';
 
-export const QUERY_CACHE_KEY = 'proofline.queryCache';
+const QUERY_CACHE_KEY = 'proofline.queryCache';
 // Increase this when a cached response changes shape. It also discards queued mutations.
 const CACHE_FORMAT_VERSION = '1';
 const WRITE_INTERVAL_MS = 300;
@@ -18,7 +18,7 @@ function serializeClient({clientState, ...metadata}) {
 export function createPersistOptions() {
   return {
     persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
+      storage: chunkedStorage,
       key: QUERY_CACHE_KEY,
       throttleTime: WRITE_INTERVAL_MS,
       serialize: serializeClient,
@@ -36,5 +36,5 @@ export function createPersistOptions() {
 }
 
 export function removePersistedCache() {
-  return AsyncStorage.removeItem(QUERY_CACHE_KEY);
+  return chunkedStorage.removeItem(QUERY_CACHE_KEY);
 }

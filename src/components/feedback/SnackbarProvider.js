@@ -8,14 +8,16 @@ import {radii, spacing} from '../../theme';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
-// Clears the tab bar and a one-button footer; Paper adds the bottom safe-area inset.
-const BOTTOM_OFFSET = 72;
 
 const SnackbarContext = createContext(null);
+
+/** Sets the distance from the window's bottom edge that the snackbar must leave uncovered. */
+export const SnackbarOffsetContext = createContext(null);
 
 export function SnackbarProvider({children}) {
   const {t} = useTranslation();
   const [snackbar, setSnackbar] = useState({key: 0, isVisible: false});
+  const [bottomOffset, setBottomOffset] = useState(0);
   useAnnouncement(snackbar.isVisible ? snackbar.message : null);
 
   const showSnackbar = useCallback(
@@ -38,7 +40,9 @@ export function SnackbarProvider({children}) {
 
   return (
     <SnackbarContext.Provider value={controls}>
-      {children}
+      <SnackbarOffsetContext.Provider value={setBottomOffset}>
+        {children}
+      </SnackbarOffsetContext.Provider>
       {snackbar.message ? (
         <Snackbar
           key={snackbar.key}
@@ -46,7 +50,7 @@ export function SnackbarProvider({children}) {
           action={snackbar.action}
           duration={snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
           onDismiss={hideSnackbar}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, {bottom: bottomOffset}]}
           style={styles.snackbar}>
           {snackbar.message}
         </Snackbar>
@@ -61,6 +65,6 @@ export function useSnackbar() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: {bottom: BOTTOM_OFFSET},
+  wrapper: {paddingBottom: 0},
   snackbar: {marginHorizontal: spacing.lg, borderRadius: radii.card},
 });

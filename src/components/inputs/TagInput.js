@@ -8,22 +8,34 @@ import {TextField} from './TextField';
 
 const includesTag = (tags, tag) => tags.some(other => other.toLowerCase() === tag.toLowerCase());
 
-/** Edit a list of short strings. Typed text is added on submit and on blur. */
+const normalizeTag = text => text.trim().replace(/\s+/g, ' ');
+
+/**
+ * Edit a list of short strings. Text that is still in the field is already the last of `values`,
+ * because a phone does not blur the field when a Save button is pressed.
+ */
 export function TagInput({label, values, onChange, suggestions = [], maxCount, hint, ...props}) {
   const {t} = useTranslation();
   const [text, setText] = useState('');
-  const isFull = values.length >= maxCount;
-  const unusedSuggestions = isFull ? [] : suggestions.filter(tag => !includesTag(values, tag));
+  const [pendingTag, setPendingTag] = useState(null);
+  const chipTags = values.filter(tag => tag !== pendingTag);
+  const isFull = chipTags.length >= maxCount;
+  const unusedSuggestions =
+    values.length >= maxCount ? [] : suggestions.filter(tag => !includesTag(values, tag));
+
+  const changeText = newText => {
+    const tag = normalizeTag(newText);
+    const isNewTag = Boolean(tag) && !isFull && !includesTag(chipTags, tag);
+    setText(newText);
+    setPendingTag(isNewTag ? tag : null);
+    onChange(isNewTag ? [...chipTags, tag] : chipTags);
+  };
 
   const addTypedTag = () => {
-    if (isFull) {
-      return;
+    if (!isFull) {
+      setText('');
+      setPendingTag(null);
     }
-    const tag = text.trim().replace(/\s+/g, ' ');
-    if (tag && !includesTag(values, tag)) {
-      onChange([...values, tag]);
-    }
-    setText('');
   };
 
   return (
@@ -35,7 +47,7 @@ export function TagInput({label, values, onChange, suggestions = [], maxCount, h
         autoCapitalize="words"
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={addTypedTag}
         onBlur={addTypedTag}
         right={
@@ -50,7 +62,7 @@ export function TagInput({label, values, onChange, suggestions = [], maxCount, h
         {...props}
       />
       <View style={styles.chips}>
-        {values.map(tag => (
+        {chipTags.map(tag => (
           <Chip
             key={tag}
             label={tag}

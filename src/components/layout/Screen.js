@@ -1,10 +1,16 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
-import {useContext} from 'react';
+import {
+  useFocusEffect,
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
+import {useCallback, useContext, useState} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing, useThemedStyles} from '../../theme';
 import {OfflineBanner} from '../feedback/OfflineBanner';
+import {SnackbarOffsetContext} from '../feedback/SnackbarProvider';
 import {Header} from './Header';
 
 function useDefaultBackHandler() {
@@ -14,6 +20,11 @@ function useDefaultBackHandler() {
     state => state.type === 'stack' && state.routes[0].key !== route.key,
   );
   return hasPreviousScreen ? () => navigation.goBack() : null;
+}
+
+function useSnackbarOffset(offset) {
+  const setOffset = useContext(SnackbarOffsetContext);
+  useFocusEffect(useCallback(() => setOffset(offset), [offset, setOffset]));
 }
 
 /**
@@ -43,9 +54,11 @@ export function Screen({
   const defaultBackHandler = useDefaultBackHandler();
   const backHandler = onBack === undefined ? defaultBackHandler : onBack;
   const hasHeader = Boolean(title || backHandler || headerLeft || headerRight);
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
   const bodyBottomInset = footer ? 0 : bottomInset;
+  const [footerHeight, setFooterHeight] = useState(0);
+  useSnackbarOffset(tabBarHeight + (footer ? footerHeight : bottomInset));
 
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
@@ -91,6 +104,7 @@ export function Screen({
       )}
       {footer ? (
         <View
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           style={[
             styles.footer,
             plain ? styles.plainPadding : styles.footerBorder,
