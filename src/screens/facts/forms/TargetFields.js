@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {FormTextField, TagInput} from '../../../components';
+import {spacing} from '../../../theme';
+import {MAX_NAME_LENGTH, MAX_TARGET_COUNT} from './schemas';
+
+export const getTargetValues = ({school, targetTitles, targetCities}) => ({
+  school,
+  targetTitles,
+  targetCities,
+});
+
+/** `focusProps` comes from useSubmitAfterBlur. */
+export function TargetFields({form, focusProps}) {
+  const {t} = useTranslation('facts');
+  return (
+    <View style={styles.fields} {...focusProps}>
+      <FormTextField
+        form={form}
+        name="school"
+        label={t('targets.school')}
+        hint={t('targets.schoolHint')}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      {['targetTitles', 'targetCities'].map(name => (
+        <TagInput
+          key={name}
+          label={t(`targets.${name}.label`)}
+          placeholder={t(`targets.${name}.placeholder`)}
+          suggestions={t(`targets.${name}.suggestions`, {returnObjects: true})}
+          values={form.values[name]}
+          maxCount={MAX_TARGET_COUNT}
+          maxLength={MAX_NAME_LENGTH}
+          onChange={values => form.setFieldValue(name, values)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {gap: spacing.lg},
+});

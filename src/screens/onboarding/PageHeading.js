@@ -1,0 +1,27 @@
+import {StyleSheet, View} from 'react-native';
+import {StepProgress, Text} from '../../components';
+import {spacing} from '../../theme';
+
+const ONBOARDING_STEP_COUNT = 3;
+
+/** `step` is the 1-based onboarding step; without it the progress bar is omitted. */
+export function PageHeading({step, title, message}) {
+  return (
+    <View style={styles.heading}>
+      {step ? (
+        <StepProgress current={step} total={ONBOARDING_STEP_COUNT} style={styles.progress} />
+      ) : null}
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      <Text variant="bodyLarge" color="textSecondary">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {gap: spacing.sm, marginBottom: spacing.sm},
+  progress: {marginBottom: spacing.lg},
+});
