@@ -25,7 +25,7 @@ def assemble_resume(sections: list[Section]) -> ParsedResume:
             _add_jobs(resume, section.lines, section.kind)
         elif section.kind == "education":
             _add_education(resume, section.lines)
-        elif section.kind == "additional":
+        elif section.kind == "additional" and not _is_contact_section(section, resume):
             _add_additional(resume, section, contact_lines)
         elif section.kind == "summary":
             contact_lines += [line for line in section.lines if _is_contact_line(line)]
@@ -35,11 +35,19 @@ def assemble_resume(sections: list[Section]) -> ParsedResume:
         elif section.kind is None and section.heading:
             resume.other_lines.append(section.heading)
             _add_unknown_section(resume, section, has_experience_heading)
+        elif section.kind is None and not has_experience_heading:
+            contact_lines += _add_headless_jobs(resume, section.lines)
         else:
             contact_lines += section.lines
     resume.contact, unassigned_lines = parse_contact(contact_lines)
     resume.other_lines = unassigned_lines + resume.other_lines
     return resume
+
+
+def _is_contact_section(section: Section, resume: ParsedResume) -> bool:
+    """Whether `section` is an opening 'Personal information', and not the closing 'Personal'."""
+    is_opening = not resume.jobs and not resume.education
+    return is_opening and any(map(_is_contact_line, section.lines))
 
 
 def _is_contact_line(line: Line) -> bool:
@@ -56,6 +64,19 @@ def _add_unknown_section(resume: ParsedResume, section: Section, has_experience:
         _add_jobs(resume, section.lines, "activity" if has_experience else "experience")
     else:
         resume.other_lines += [line.flat_text for line in section.lines]
+
+
+def _add_headless_jobs(resume: ParsedResume, lines: list[Line]) -> list[Line]:
+    """Add the jobs of a resume without an Experience heading. Return the lines above them."""
+    start = max(
+        (index + 1 for index, line in enumerate(lines) if _is_contact_line(line)), default=0
+    )
+    entries = build_entries(lines[start:], score_job_words)
+    # A cover letter also has a title, a company and a date, but no date range.
+    if not any(entry.role and entry.dates and not entry.dates.is_lone_date for entry in entries):
+        return lines
+    _add_jobs(resume, lines[start:], "experience")
+    return lines[:start]
 
 
 def _add_jobs(resume: ParsedResume, lines: list[Line], kind: JobKind) -> None:
@@ -104,7 +125,8 @@ def _add_education(resume: ParsedResume, lines: list[Line]) -> None:
         school = _get_text(entry.organization)
         # 'The Wharton School' above 'University of Pennsylvania' is one school.
         if entry.notes and _is_school_name(details[0]):
-            school = f"{school}, {details.pop(0)}".lstrip(", ")
+            separator = ", " if " " in details[0] else " "
+            school = separator.join(filter(None, [school, details.pop(0)]))
         education = ParsedEducation(school, _get_text(entry.role), entry.location, bullets=details)
         if entry.dates:
             education.start_date = None if entry.dates.is_lone_date else entry.dates.start

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, field, replace
+from statistics import median_high
 
 from proofline.analysis.resumes.dates import find_date_ranges, is_date_only
 from proofline.analysis.resumes.fields import Header, split_headers
@@ -11,6 +12,8 @@ from proofline.analysis.resumes.roles import CERTAIN_SCORE, WordScorer
 from proofline.analysis.resumes.vocabulary import is_sentence_case, starts_with_action_verb
 
 MAX_HEADER_LENGTH = 220
+# In points.
+MIN_OUTDENT = 3
 MAX_SENTENCE_CASE_ROLE_WORD_COUNT = 5
 LABEL_PATTERN = re.compile(r"(?P<label>[A-Za-z][\w &/'’.-]{1,40}):(?:\s|$)")
 FIELD_LABEL_PATTERN = re.compile(
@@ -32,10 +35,12 @@ class Block:
 
 def split_blocks(lines: list[Line], score_words: WordScorer) -> list[Block]:
     blocks = [Block()]
-    for source_line in lines:
+    for source_line in _unmark_headers(lines, score_words):
         for line in _split_mixed_line(source_line, score_words):
             block = blocks[-1]
-            follows_dates = bool(block.headers and block.headers[-1].dates and not block.body)
+            follows_dates = (
+                len(block.headers) > 1 and not block.body and not block.headers[-1].texts
+            )
             headers = _read_headers(line, score_words, follows_dates=follows_dates)
             if not headers:
                 block.body.append(line)
@@ -73,8 +78,6 @@ def _split_mixed_line(line: Line, score_words: WordScorer) -> list[Line]:
         return [line.slice_text(label.end()) if not line.is_bullet else line]
     head, tab, cell = line.text.rpartition("\t")
     if line.is_bullet:
-        if _is_bulleted_header(line, score_words):
-            return [replace(line, is_bullet=False)]
         is_range = any(not dates.is_lone_date for dates in find_date_ranges(cell))
         if tab and ((is_date_only(cell) and is_range) or is_location(cell)):
             details = replace(line.slice_text(len(head)), is_bullet=False)
@@ -88,12 +91,38 @@ def _split_mixed_line(line: Line, score_words: WordScorer) -> list[Line]:
     return [line]
 
 
+def _unmark_headers(lines: list[Line], score_words: WordScorer) -> list[Line]:
+    """Clear `is_bullet` where the marker is an icon or a timeline's dot before header text."""
+    lefts = [line.box.left for line in lines if line.is_bullet and line.box]
+    usual_left = median_high(lefts) if lefts else 0
+    unmarked_lines = []
+    for index, line in enumerate(lines):
+        is_outdented = line.box is not None and line.box.left < usual_left - MIN_OUTDENT
+        is_near_dates = any(
+            find_date_ranges(item.text) and not is_sentence_case(item.text)
+            for item in lines[index : index + 4]
+            if is_outdented and (item is line or not item.is_bullet)
+        )
+        is_header = line.is_bullet and (
+            _is_bulleted_header(line, score_words)
+            or (
+                is_near_dates
+                and not is_sentence_case(line.text)
+                and not starts_with_action_verb(line.text)
+            )
+        )
+        unmarked_lines.append(replace(line, is_bullet=False) if is_header else line)
+    return unmarked_lines
+
+
 def _is_bulleted_header(line: Line, score_words: WordScorer) -> bool:
     """Whether `line` is a header that the template marks like a bullet."""
     if len(line.text) > MAX_HEADER_LENGTH or is_sentence_case(line.text):
         return False
     header = split_headers(line)[0]
-    if not header.texts or (starts_with_action_verb(line.text) and not line.style.is_bold):
+    if not header.texts or LINK_PATTERN.fullmatch(line.text):
+        return True
+    if starts_with_action_verb(line.text) and not line.style.is_bold:
         return False
     is_aligned = "\t" in line.text and bool(header.dates or header.location)
     is_role = score_words(header.texts[0].text) >= CERTAIN_SCORE

@@ -34,6 +34,7 @@ DOCUMENT_TITLE_PATTERN = re.compile(r"(?:r[eé]sum[eé]|curriculum vitae|cv)\b(?
 PRONOUNS_PATTERN = re.compile(r" ?\((?:she|he|they)/[a-z/]+\)", re.IGNORECASE)
 NON_NAME_WORDS = (TITLE_WORDS | SCHOOL_WORDS | DEGREE_WORDS) - {"ma", "ba", "be", "md", "ab", "ms"}
 MAX_NAME_WORD_COUNT = 6
+MAX_CONTACT_LINE_LENGTH = 400
 
 
 def parse_contact(lines: list[Line]) -> tuple[ParsedContact, list[str]]:
@@ -86,9 +87,16 @@ def _extract_details(line: Line, contact: ParsedContact) -> list[Line]:
     # A postal code directly before a phone number is not part of the number.
     text = re.sub(r"(?<=[A-Z]{2} \d{5}) (?=[\d(+])", "\t", text)
     text = PHONE_PATTERN.sub(take_phone, text)
-    if text == line.text and is_sentence_case(text) and len(text) > 60:
+    if len(text) > MAX_CONTACT_LINE_LENGTH or (
+        text == line.text and is_sentence_case(text) and len(text) > 60
+    ):
         return [line]
     text = CELL_SEPARATOR_PATTERN.sub(blank_out, LABEL_PATTERN.sub(blank_out, text))
+    # A headline in smaller type may follow the name without a separator.
+    for space in re.finditer(r" (?=\w)", text):
+        if max(style.size for style in line.styles[space.end() :]) < 0.7 * line.style.size:
+            text = f"{text[: space.start()]}\t{text[space.end() :]}"
+            break
     if document_title := DOCUMENT_TITLE_PATTERN.match(text):
         text = blank_out(document_title) + text[document_title.end() :]
     cells = re.finditer(r"[^\t ,;:](?:[^\t]*[^\t ,;(])?", text)
@@ -130,6 +138,7 @@ def _is_surname_row(name_cell: Line | None, cell: Line) -> bool:
     """Whether a large name that is set on two rows continues in `cell`."""
     return (
         name_cell is not None
+        and cell.box != name_cell.box
         and cell.style.size == name_cell.style.size >= 16
         and _could_be_name(cell.text)
         and _rank_name(cell)[1]

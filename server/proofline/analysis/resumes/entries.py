@@ -29,6 +29,8 @@ class Entry:
     organization_dates: DateRange | None = None
     # The organization precedes the role, so later roles may leave it out.
     is_organization_first: bool = False
+    # The role and the organization came from one field, as in 'Analyst, Acme'.
+    is_split: bool = False
     # Header text that is neither the role nor the organization.
     notes: list[str] = field(default_factory=list)
     body: list[Line] = field(default_factory=list)
@@ -45,12 +47,12 @@ class ScoredHeader:
 def build_entries(lines: list[Line], score_words: WordScorer) -> list[Entry]:
     """Return the entries in `lines`. Text above the first header is an entry with only a body."""
     blocks = split_blocks(lines, score_words)
-    scorer = FieldScorer([header for block in blocks for header in block.headers], score_words)
+    scorer = FieldScorer([block.headers for block in blocks], score_words)
     scored_blocks = [_score_block(block, scorer) for block in blocks]
     is_organization_first = _is_organization_first(scored_blocks)
     entries: list[Entry] = []
     for block, headers in zip(blocks, scored_blocks, strict=True):
-        if entries and _is_subheading(headers, entries[-1]):
+        if entries and _is_subheading(headers, entries[-1], score_words):
             entries[-1].body += [item.header.line for item in headers] + block.body
             continue
         block_entries = _group_headers(headers, is_organization_first)
@@ -62,6 +64,7 @@ def build_entries(lines: list[Line], score_words: WordScorer) -> list[Entry]:
 
 
 def _score_block(block: Block, scorer: FieldScorer) -> list[ScoredHeader]:
+    _demote_descriptions(block, scorer.score_words)
     scores = {
         id(text): scorer.score_field(text, header)
         for header in block.headers
@@ -74,9 +77,22 @@ def _score_block(block: Block, scorer: FieldScorer) -> list[ScoredHeader]:
         # Two fields and one date range are a role and an organization, whatever their words.
         low_score, high_score = sorted(scores.values())
         is_one_entry = sum(header.dates is not None for header in block.headers) == 1
-        if is_one_entry and low_score < high_score and low_score < CERTAIN_SCORE:
+        if is_one_entry and low_score < high_score:
             threshold = (low_score + high_score) / 2 if high_score > -CERTAIN_SCORE else 0
     return [_score_header(header, scores, threshold) for header in block.headers]
+
+
+def _demote_descriptions(block: Block, score_words: WordScorer) -> None:
+    """Beside a capitalized title, an undated 'Wind farm developer' describes the employer."""
+    texts = [text.text for header in block.headers for text in header.texts]
+    if any(score_words(text) >= CERTAIN_SCORE and not is_sentence_case(text) for text in texts):
+        for header in block.headers:
+            if (
+                not header.dates
+                and len(header.texts) == 1
+                and is_sentence_case(header.texts[0].text.partition(" (")[0])
+            ):
+                header.descriptions.append(header.texts.pop().flat_text)
 
 
 def _score_header(header: Header, scores: dict[int, float], threshold: float) -> ScoredHeader:
@@ -95,7 +111,7 @@ def _is_organization_first(scored_blocks: list[list[ScoredHeader]]) -> bool:
     return True
 
 
-def _is_subheading(headers: list[ScoredHeader], previous: Entry) -> bool:
+def _is_subheading(headers: list[ScoredHeader], previous: Entry, score_words: WordScorer) -> bool:
     """Whether undated `headers`, such as 'Selected Transactions', continue `previous`."""
     if not (previous.role or previous.organization):
         return False
@@ -103,7 +119,8 @@ def _is_subheading(headers: list[ScoredHeader], previous: Entry) -> bool:
         return False
     role = next((item.role for item in headers if item.role), None)
     organization = next((item.organization for item in headers if item.organization), None)
-    if role and previous.role and role.style == previous.role.style:
+    is_named_role = role is not None and score_words(role.text) >= CERTAIN_SCORE
+    if role and is_named_role and previous.role and role.style == previous.role.style:
         return bool(previous.dates and not previous.organization_dates and not organization)
     if organization and previous.organization and organization.style == previous.organization.style:
         return bool(previous.dates) and not any(item.header.location for item in headers)
@@ -129,12 +146,8 @@ def _starts_entry(
 ) -> bool:
     dates = item.header.dates
     if item.role and entry.role:
-        # An undated role in sentence case, such as 'Wind farm developer', is a description.
-        if _is_description(item.role) and not dates and not item.organization:
-            return False
-        is_replacement = _is_description(entry.role) and entry.is_organization_first
         is_second_line = not dates and not item.organization and next_item is None
-        return not is_replacement and not (is_second_line and not entry.organization)
+        return not (is_second_line and not entry.organization)
     if item.organization and entry.organization:
         if dates and entry.dates:
             return True
@@ -147,10 +160,6 @@ def _starts_entry(
     return bool(dates and entry.dates and entry.role and entry.organization)
 
 
-def _is_description(role: Line) -> bool:
-    return is_sentence_case(role.text)
-
-
 def _add_header(entry: Entry, item: ScoredHeader) -> None:
     header = item.header
     if item.organization and entry.organization:
@@ -158,11 +167,9 @@ def _add_header(entry: Entry, item: ScoredHeader) -> None:
     elif item.organization:
         entry.organization = item.organization
         entry.is_organization_first = not entry.role and header.texts[0] is item.organization
-    if item.role and entry.role and not _is_description(entry.role):
+    if item.role and entry.role:
         entry.notes.append(item.role.flat_text)
     elif item.role:
-        if entry.role:
-            entry.notes.append(entry.role.flat_text)
         entry.role = item.role
     if header.dates and not item.role and not entry.role:
         entry.organization_dates = entry.organization_dates or header.dates
@@ -176,10 +183,17 @@ def _add_header(entry: Entry, item: ScoredHeader) -> None:
 
 def _complete_entry(entry: Entry, previous: Entry | None, score_words: WordScorer) -> None:
     """Find the missing half of `entry` in its only field, or in the `previous` entry."""
+    if previous and entry.organization and _is_department(entry, previous):
+        entry.notes.append(entry.organization.flat_text)
+        entry.organization = None
     only_field = None if entry.role and entry.organization else entry.role or entry.organization
-    parts = split_role_and_organization(only_field, score_words) if only_field else None
+    order = (
+        previous.is_organization_first if previous and previous.is_split and entry.dates else None
+    )
+    parts = split_role_and_organization(only_field, score_words, order) if only_field else None
     if only_field and parts and not _continues_organization(only_field, parts, previous):
         entry.role, entry.organization = parts
+        entry.is_split = True
         entry.is_organization_first = only_field.text.startswith(entry.organization.text)
     elif entry.role and not entry.organization and previous and previous.organization:
         entry.organization = previous.organization
@@ -192,6 +206,18 @@ def _complete_entry(entry: Entry, previous: Entry | None, score_words: WordScore
         entry.organization, description = split_description(entry.organization)
         if description:
             entry.notes.append(description)
+
+
+def _is_department(entry: Entry, previous: Entry) -> bool:
+    """Whether the name below `entry`'s role is a unit of the organization above `previous`."""
+    return (
+        previous.is_organization_first
+        and not entry.is_organization_first
+        and not entry.location
+        and entry.organization is not None
+        and previous.organization is not None
+        and entry.organization.style != previous.organization.style
+    )
 
 
 def _continues_organization(text: Line, parts: tuple[Line, Line], previous: Entry | None) -> bool:

@@ -9,6 +9,7 @@ from proofline.analysis.resumes.lines import Line
 from proofline.analysis.resumes.locations import (
     find_delimited_location,
     find_undelimited_location,
+    is_known_city,
     is_location,
 )
 from proofline.analysis.resumes.vocabulary import (
@@ -84,14 +85,18 @@ def _build_header(line: Line, dates: DateRange | None, follows_dates: bool = Fal
 
 
 def _is_location_cell(cell: Line, *, is_detail: bool, has_siblings: bool) -> bool:
+    """`is_detail` says that `cell` is where a location is expected: after a name or a date."""
     if not is_location(cell.text, allow_unknown_city=is_detail):
         return False
-    if is_detail:
-        return True
+    if is_detail or has_siblings:
+        return is_detail or "," in cell.text
     # Alone in its line, 'Stripe Seattle, WA' has the form of a city with a two-word name.
-    is_name_with_city = find_undelimited_location(cell.text) is not None
-    is_name = cell.style.is_bold and has_siblings and "," not in cell.text
-    return not is_name_with_city and not is_name
+    is_name_with_city = (
+        cell.text.count(",") == 1
+        and not is_known_city(cell.text.partition(",")[0])
+        and find_undelimited_location(cell.text) is not None
+    )
+    return not is_name_with_city
 
 
 def _split_cells(line: Line) -> list[Line]:
@@ -106,7 +111,7 @@ def _split_cells(line: Line) -> list[Line]:
 
 def trim_field(line: Line) -> Line:
     """Remove the separators and unmatched brackets that splitting leaves around a field."""
-    text = LEADER_PATTERN.sub("", line.text[-200:]) if len(line.text) <= 200 else line.text
+    text = LEADER_PATTERN.sub("", line.text)
     end = len(text.rstrip(EDGE_PUNCTUATION + "(["))
     start = len(text) - len(text.lstrip(EDGE_PUNCTUATION + ")]"))
     if text[start : start + 2] == ". ":
@@ -149,6 +154,7 @@ def split_description(name: Line) -> tuple[Line, str | None]:
             continue
         is_restyled = head.style != tail.styles[len(tail.text) // 2] and " " in tail.text
         is_recased = head.text.isupper() and not tail.text.isupper() and " " in tail.text
-        if is_sentence_case(tail.text.strip("()")) or is_restyled or is_recased:
+        has_article = tail.text.lstrip("(").startswith(("a ", "an "))
+        if has_article or is_sentence_case(tail.text.strip("()")) or is_restyled or is_recased:
             return head, tail.text
     return name, None

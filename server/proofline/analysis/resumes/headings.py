@@ -13,9 +13,11 @@ ALL_WORDS = sorted({word for words in HEADING_WORDS.values() for word in words},
 # Headings are matched without their spaces, because letter spacing inserts them anywhere.
 WORD_PATTERN = re.compile("|".join(ALL_WORDS))
 HEADING_PATTERN = re.compile(rf"(?:{WORD_PATTERN.pattern}){{1,6}}")
-CONTINUED_PATTERN = re.compile(r"\W*\b(?:continued|cont['’]?d|cont)\W*$")
+# As in 'Experience, continued' and 'Experience (52 months)'.
+SUFFIX_PATTERN = re.compile(r"\b(?:continued|cont['’]?d|cont)\W*$|\([^()]*\)$")
 # These make a section one of jobs, even beside 'leadership' or 'service'.
 EMPLOYMENT_WORDS = {"work", "professional", "employment", "military", "career", "internships"}
+EXPERIENCE_NOUNS = {"experience", "experiences", "employment", "appointments"}
 UNPAID_WORDS = {"volunteer", "voluntary", "community"}
 
 
@@ -26,7 +28,7 @@ def _classify_letters(letters: str) -> SectionKind | None:
     ordered_words = WORD_PATTERN.findall(letters)
     words = set(ordered_words)
     kinds = {kind for kind, kind_words in HEADING_WORDS.items() if words.intersection(kind_words)}
-    has_experience_noun = not words.isdisjoint({"experience", "experiences", "employment"})
+    has_experience_noun = not words.isdisjoint(EXPERIENCE_NOUNS)
     if "summary" in kinds and not has_experience_noun and "additional" not in kinds:
         return "summary"
     if "activity" in kinds:
@@ -52,4 +54,4 @@ def classify_heading(text: str) -> SectionKind | None:
     """Return the kind of section that `text` names, if all its words are heading words."""
     if len(text) > MAX_HEADING_LENGTH or re.search(r"\d\d\d|: ?\S|\t", text):
         return None
-    return _classify_letters(re.sub(r"[^a-z]", "", CONTINUED_PATTERN.sub("", fold_text(text))))
+    return _classify_letters(re.sub(r"[^a-z]", "", SUFFIX_PATTERN.sub("", fold_text(text))))

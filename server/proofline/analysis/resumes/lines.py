@@ -15,9 +15,9 @@ LIGATURES = {
     "ƞ": "tf",
 }
 SOFT_HYPHEN = "\u00ad"
+WORD_FOR_MAC_HYPHEN_PATTERN = re.compile("-\u00ad?\u2010")
 INVISIBLE_CATEGORIES = {"Cc", "Cf", "Cs", "Cn"}
-# Symbol fonts put their bullets in the private use area.
-GLYPH_MARKERS = "•‣⁃∙◦▪▫■□●○◆◇◊❖♦►▸▹▶➢➣➤➔✓✔✦★⋄⚫⦁⬥⬩\ue000-\uf8ff"
+GLYPH_MARKERS = "•‣⁃∙◦▪▫■□●○◆◇◊❖♦►▸▹▶➢➣➤✓✔✦★⋄⚫⦁⬥⬩➜➔➝➞"
 # These also occur in text, so they are markers only before whitespace.
 TYPED_MARKERS = r"[-–—−‐*+>»›→·§Ø¨ü]|o(?=\s+[^a-z\s])|\(?\d{1,2}[.)](?=\s+[A-Z])"
 MARKER_PATTERN = re.compile(
@@ -79,7 +79,8 @@ def clean_text(text: str) -> str:
     """Expand ligatures, compose accents, unify spaces and remove invisible characters."""
     if text.isascii() and text.isprintable():
         return text
-    return "".join(map(_clean_character, unicodedata.normalize("NFC", text)))
+    text = WORD_FOR_MAC_HYPHEN_PATTERN.sub("-", unicodedata.normalize("NFC", text))
+    return "".join(map(_clean_character, text))
 
 
 def _clean_character(char: str) -> str:
@@ -89,7 +90,8 @@ def _clean_character(char: str) -> str:
         return " "
     if char == "\ufffd" or unicodedata.category(char) in INVISIBLE_CATEGORIES:
         return ""
-    return LIGATURES.get(char, char)
+    # Symbol fonts put their bullets, and icon fonts their icons, in the private use area.
+    return "•" if unicodedata.category(char) == "Co" else LIGATURES.get(char, char)
 
 
 def build_line(spans: Iterable[Span], *, is_bullet: bool = False) -> Line | None:
@@ -106,7 +108,7 @@ def build_line(spans: Iterable[Span], *, is_bullet: bool = False) -> Line | None
     character_styles: list[Style] = []
     # A soft hyphen is visible, and tells how to join the next line, only at the end of a line.
     body = text.rstrip()
-    for token in re.finditer(r"\s+|[^\s\u00ad\ue000-\uf8ff]+|\u00ad$", body[start:]):
+    for token in re.finditer(r"\s+|[^\s\u00ad]+|\u00ad$", body[start:]):
         token_start = start + token.start()
         token_text = token[0]
         if token_text.isspace():

@@ -5,6 +5,7 @@ import re
 from proofline.analysis.resumes.vocabulary import (
     CITIES,
     CITY_PREFIXES,
+    CITY_STATES,
     CITY_SUFFIXES,
     FUNCTION_WORDS,
     LEGAL_SUFFIXES,
@@ -12,6 +13,7 @@ from proofline.analysis.resumes.vocabulary import (
     REGION_CODES,
     REGIONS,
     SCHOOL_WORDS,
+    TITLE_MODIFIERS,
     TITLE_WORDS,
     fold_text,
     split_words,
@@ -19,7 +21,7 @@ from proofline.analysis.resumes.vocabulary import (
 
 MAX_CITY_WORD_COUNT = 4
 MAX_LOCATION_LENGTH = 80
-NON_CITY_WORDS = ORGANIZATION_WORDS | LEGAL_SUFFIXES | SCHOOL_WORDS | TITLE_WORDS
+NON_CITY_WORDS = ORGANIZATION_WORDS | LEGAL_SUFFIXES | SCHOOL_WORDS | TITLE_WORDS | TITLE_MODIFIERS
 POSTAL_CODE_PATTERN = re.compile(r",? (?:\d{5,6}(?:-\d{4})?|[A-Z]{1,2}\d[A-Z\d]?(?: \d\w\w)?)$")
 WORK_MODE_PATTERN = re.compile(r" ?\((?:remote|hybrid|on-?site)\)$", re.IGNORECASE)
 ALTERNATIVE_SEPARATOR_PATTERN = re.compile(r" ?[/;&] ?| and | [-–] ")
@@ -56,7 +58,9 @@ def _is_single_location(text: str, allow_unknown_city: bool) -> bool:
     if not regions or not is_region(regions[0]) or not _could_be_city(city):
         return False
     is_state_code = fold_text(regions[0])[:3].strip().upper() in REGION_CODES
-    has_known_city = is_known_city(regions[0]) and len(regions) > 1
+    has_known_city = is_known_city(regions[0]) and (
+        len(regions) > 1 or fold_text(regions[0]) in CITY_STATES
+    )
     return not has_known_city and (allow_unknown_city or is_state_code)
 
 
@@ -65,6 +69,8 @@ def _could_be_city(text: str) -> bool:
     return (
         0 < len(words) <= MAX_CITY_WORD_COUNT
         and text[0].isupper()
+        and "in" not in words
+        and (text.isupper() or len(words[0]) < 3 or not words[0].isupper())
         and not any(char.isdigit() or char in "()–—" for char in text)
         and NON_CITY_WORDS.isdisjoint(split_words(text))
     )
@@ -83,7 +89,11 @@ def _ends_with_undelimited_city(name: str, tail: str) -> bool:
     if not is_region(tail):
         return False
     is_state_code = len(tail) == 2 and " " in name
-    return is_state_code or _find_known_city_start(name) is not None
+    return (
+        is_state_code
+        or _find_known_city_start(name) is not None
+        or _find_name_end(name.split(" ")) is not None
+    )
 
 
 def find_undelimited_location(text: str) -> int | None:
@@ -95,14 +105,16 @@ def find_undelimited_location(text: str) -> int | None:
     if not comma or not is_region(region):
         name, _, last_word = text.rpartition(" ")
         is_city_after_capitals = name.isupper() and last_word.istitle() and is_location(last_word)
+        if not name or fold_text(name) in SCHOOL_WORDS:
+            return None
         return len(name) if is_city_after_capitals or last_word == "Remote" else None
     if (city_start := _find_known_city_start(name)) is not None:
         return city_start
     words = name.split(" ")
-    city_word_count = _count_city_words(words)
-    if city_word_count >= len(words) or not _could_be_city(" ".join(words[-city_word_count:])):
+    count = _count_city_words(words)
+    if count >= len(words) or words[-count - 1] in FUNCTION_WORDS:
         return None
-    return len(" ".join(words[:-city_word_count]))
+    return len(" ".join(words[:-count])) if _could_be_city(" ".join(words[-count:])) else None
 
 
 def _find_known_city_start(text: str) -> int | None:
@@ -116,11 +128,22 @@ def _find_known_city_start(text: str) -> int | None:
     return None
 
 
+def _find_name_end(words: list[str]) -> int | None:
+    """Return the index of the word after a name in capitals, or after a word such as 'Inc.'."""
+    for index in range(len(words) - 1, max(0, len(words) - MAX_CITY_WORD_COUNT), -1):
+        if not _could_be_city(" ".join(words[index:])) or words[index].isupper():
+            return None
+        previous_word = words[index - 1]
+        is_name_word = fold_text(previous_word) in ORGANIZATION_WORDS | LEGAL_SUFFIXES | TITLE_WORDS
+        if " ".join(words[:index]).isupper() or (is_name_word and words[index].istitle()):
+            return index
+    return None
+
+
 def _count_city_words(words: list[str]) -> int:
     """Estimate how many of the final `words` name a city that is not in the word list."""
-    for count in range(1, min(len(words), MAX_CITY_WORD_COUNT)):
-        if " ".join(words[:-count]).isupper() and not words[-count].isupper():
-            return count
+    if (name_end := _find_name_end(words)) is not None:
+        return len(words) - name_end
     count = 2 if fold_text(words[-1]) in CITY_SUFFIXES else 1
     has_prefix = len(words) > count and fold_text(words[-count - 1]) in CITY_PREFIXES
     return count + has_prefix

@@ -22,6 +22,9 @@ WordScorer = Callable[[str], float]
 
 # A score of at least this magnitude is evidence enough without the field's formatting.
 CERTAIN_SCORE = 2
+FORMAT_WEIGHT = 0.9
+# An organization's name usually contains none of the listed words, and a role usually does.
+UNKNOWN_WORDS_SCORE = -0.7
 PHRASE_SEPARATOR_PATTERN = re.compile(r",|\(|\)|/| [-–—] |[–—:;]| (?:of|for|to|in|at|and|&) ")
 GRADE_PATTERN = re.compile(r"i{1,3}|iv|v|l?\d")
 # From the most to the least reliable.
@@ -63,24 +66,28 @@ def score_education_words(text: str) -> float:
 class FieldScorer:
     """Adds to a field's words the evidence of the fields that are formatted like it.
 
-    'Growth' alone says nothing, but it is a title if the other italic fields are titles.
+    'Growth' alone says little, but it is a title if the other italic fields are titles.
     """
 
-    def __init__(self, headers: list[Header], score_words: WordScorer) -> None:
+    def __init__(self, header_groups: list[list[Header]], score_words: WordScorer) -> None:
         self.score_words = score_words
-        self._scores_by_format: dict[object, list[float]] = defaultdict(list)
-        for header in headers:
-            for text in header.texts:
-                self._scores_by_format[_get_format(text, header)].append(score_words(text.text))
-        self._means = {key: mean(scores) for key, scores in self._scores_by_format.items()}
+        scores_by_format: dict[object, list[float]] = defaultdict(list)
+        for headers in header_groups:
+            fields = [(text, header) for header in headers for text in header.texts]
+            scores = [score_words(text.text) for text, _ in fields]
+            if len(fields) == 2:
+                # The field beside a role is an organization, and the reverse.
+                scores = [scores[0] - scores[1], scores[1] - scores[0]]
+            for (text, header), score in zip(fields, scores, strict=True):
+                scores_by_format[_get_format(text, header)].append(score)
+        self._format_scores = {key: mean(scores) for key, scores in scores_by_format.items()}
 
     def score_field(self, text: Line, header: Header) -> float:
         word_score = self.score_words(text.text)
-        format_score = self._means.get(_get_format(text, header), 0)
+        format_score = self._format_scores.get(_get_format(text, header), 0)
         if abs(word_score) >= CERTAIN_SCORE:
-            return word_score + format_score / 2
-        # An organization's name usually contains none of the listed words.
-        return word_score / 2 + format_score - 1.2
+            return word_score + format_score * FORMAT_WEIGHT
+        return word_score / 2 + format_score + UNKNOWN_WORDS_SCORE
 
 
 def _get_format(text: Line, header: Header) -> object:
@@ -89,24 +96,36 @@ def _get_format(text: Line, header: Header) -> object:
     return (text.style, text.text.isupper(), is_first, has_dates, has_location)
 
 
-def split_role_and_organization(text: Line, score_words: WordScorer) -> tuple[Line, Line] | None:
-    """Split a field such as 'Analyst, Acme' or 'Acme – Analyst' into (role, organization)."""
+def split_role_and_organization(
+    text: Line, score_words: WordScorer, is_organization_first: bool | None = None
+) -> tuple[Line, Line] | None:
+    """Split a field such as 'Analyst, Acme' or 'Acme – Analyst' into (role, organization).
+
+    `is_organization_first`, if known from other entries, decides where the words do not.
+    """
     candidates = []
     for rank, (start, end) in _find_separators(text):
         head, tail = trim_field(text.slice_text(0, start)), trim_field(text.slice_text(end))
         if text.text[start:end] == " (" and tail.text.endswith(")"):
             tail = tail.slice_text(0, len(tail.text) - 1)
+        next_phrase = tail.text.partition(",")[0]
         if not head.text or not tail.text or head.text.count("(") != head.text.count(")"):
             continue
-        if fold_text(tail.text.partition(",")[0]) in LEGAL_SUFFIXES:
+        if fold_text(next_phrase) in LEGAL_SUFFIXES:
             continue
         head_score, tail_score = score_words(head.text), score_words(tail.text)
-        if max(head_score, tail_score) <= 0 or min(head_score, tail_score) >= CERTAIN_SCORE:
+        is_restyled = head.styles[-1] != tail.style or head.text.isupper() != tail.text.isupper()
+        is_unclear = (
+            max(head_score, tail_score) <= 0 or min(head_score, tail_score) >= CERTAIN_SCORE
+        )
+        if is_unclear and is_organization_first is None:
             continue
-        is_restyled = head.styles[-1] != tail.style or head.text.isupper() > tail.text.isupper()
-        role, organization = (head, tail) if head_score > tail_score else (tail, head)
-        # The organization is the last part after a role, and everything before a role.
-        candidates.append(((not is_restyled, rank, -start), role, organization))
+        is_role_first = not is_organization_first if is_unclear else head_score > tail_score
+        role, organization = (head, tail) if is_role_first else (tail, head)
+        # The organization is the last phrase after a role, unless an earlier one is certainly it.
+        starts_organization = is_role_first and score_words(next_phrase) <= -CERTAIN_SCORE
+        position = (0, start) if starts_organization else (1, -start)
+        candidates.append(((is_unclear, not is_restyled, rank, position), role, organization))
     if not candidates:
         return None
     _, role, organization = min(candidates, key=lambda candidate: candidate[0])

@@ -2,11 +2,13 @@
 
 import re
 from dataclasses import dataclass, field, replace
+from statistics import median
 from typing import NamedTuple
 
 from proofline.analysis.resumes.dates import find_date_ranges
 from proofline.analysis.resumes.headings import SectionKind, classify_heading
 from proofline.analysis.resumes.lines import Line
+from proofline.analysis.resumes.roles import CERTAIN_SCORE, score_job_words
 
 ENTRY_KINDS = ("experience", "education", "activity")
 MAX_UNKNOWN_HEADING_WORD_COUNT = 5
@@ -21,15 +23,6 @@ SUBHEADING_PATTERN = re.compile(
 )
 
 
-@dataclass
-class Section:
-    """`kind` is None above the first heading, and under a heading with unknown words."""
-
-    kind: SectionKind | None
-    heading: str = ""
-    lines: list[Line] = field(default_factory=list)
-
-
 class HeadingFormat(NamedTuple):
     size: int
     is_bold: bool
@@ -37,11 +30,21 @@ class HeadingFormat(NamedTuple):
     ends_with_colon: bool
 
 
+@dataclass
+class Section:
+    """`kind` is None above the first heading, and under a heading with unknown words."""
+
+    kind: SectionKind | None
+    heading: str = ""
+    heading_format: HeadingFormat | None = None
+    lines: list[Line] = field(default_factory=list)
+
+
 def split_sections(lines: list[Line]) -> list[Section]:
     lines = _join_wrapped_labels(lines)
     labels = [_get_label(line) for line in lines]
     formats = _find_heading_formats(labels)
-    exclusive_formats = _find_exclusive_formats(labels, formats)
+    exclusive_formats = _find_exclusive_formats(lines, formats)
     sections = [Section(None)]
     for line, label in zip(lines, labels, strict=True):
         if line.starts_column:
@@ -57,7 +60,12 @@ def split_sections(lines: list[Line]) -> list[Section]:
             continue
         remainder = line.slice_text(len(label.text))
         sections.append(
-            Section(kind, label.text.rstrip(":"), [remainder] if remainder.text else [])
+            Section(
+                kind,
+                label.text.rstrip(":"),
+                _get_format(label),
+                [remainder] if remainder.text else [],
+            )
         )
     return [section for section in sections if section.lines or section.kind is None]
 
@@ -80,7 +88,7 @@ def _join_wrapped_labels(lines: list[Line]) -> list[Line]:
         label = f"{first_label} {second_label}"
         is_complete = classify_heading(first_label) and classify_heading(second_label)
         if first.text and first.style == second.style and classify_heading(label):
-            if first.is_bullet or second.is_bullet or is_complete:
+            if first.is_bullet or second.is_bullet or (is_complete and not tab):
                 continue
             styles = (first.style,) * (len(second_label) + 1) + first.styles
             lines[index] = replace(first, text=label + tab + remainder, styles=styles)
@@ -102,20 +110,30 @@ def _find_heading_formats(labels: list[Line]) -> set[HeadingFormat]:
     return {formats[kind] for kind in ("experience", "education") if kind in formats}
 
 
-def _find_exclusive_formats(labels: list[Line], formats: set[HeadingFormat]) -> set[HeadingFormat]:
-    """Return the `formats` that headings do not share with employers or titles."""
-    exclusive_formats = set()
-    for heading_format in formats:
-        matches = [label for label in labels if _get_format(label) == heading_format]
-        known_count = sum(classify_heading(label.text) is not None for label in matches)
-        is_plain = not heading_format.size and not heading_format.is_uppercase
-        follows_heading = any(
-            classify_heading(previous.text) in ENTRY_KINDS and _get_format(label) == heading_format
-            for previous, label in zip(labels, labels[1:], strict=False)
-        )
-        if not is_plain and not follows_heading and known_count >= 0.6 * len(matches):
-            exclusive_formats.add(heading_format)
-    return exclusive_formats
+def _find_exclusive_formats(lines: list[Line], formats: set[HeadingFormat]) -> set[HeadingFormat]:
+    """Return the `formats` that headings do not share with employers, titles or body text."""
+    body_size = median(line.style.size for line in lines)
+    shared_formats = set()
+    opens_entries = False
+    for line in lines:
+        label = _get_label(line)
+        kind = classify_heading(label.text)
+        content = line.slice_text(len(label.text)) if kind else line
+        if content.text and (opens_entries or _is_entry_header(content)):
+            cells = re.finditer(r"[^\t]+", content.text)
+            shared_formats.update(_get_format(content.slice_text(*cell.span())) for cell in cells)
+        opens_entries = kind in ENTRY_KINDS and not content.text
+    # Without font sizes, a name in capitals looks like a heading.
+    return {
+        item
+        for item in formats - shared_formats
+        if item.size > body_size + 0.5 or (item.is_uppercase and item.size > 0)
+    }
+
+
+def _is_entry_header(line: Line) -> bool:
+    has_dates = "\t" in line.text and bool(find_date_ranges(line.text))
+    return has_dates or (len(line.text) < 60 and score_job_words(line.text) >= CERTAIN_SCORE)
 
 
 def _is_known_heading(
@@ -132,14 +150,17 @@ def _is_known_heading(
         is_prominent = label_format.is_uppercase or label_format.is_bold or label_format.size > 0
         is_in_job = section.kind == "experience"
         return is_prominent or not (is_in_job and SUBHEADING_PATTERN.match(label.text))
-    if not formats or not section.heading:
+    if not formats or not section.heading or label_format == section.heading_format:
         return True
     is_alone = label.text == line.text and not label_format.ends_with_colon
     is_as_prominent = any(
         label_format.size >= item.size and label_format.is_bold >= item.is_bold for item in formats
     )
     if section.kind in ENTRY_KINDS:
-        is_major = kind != section.kind and (label_format.is_uppercase or kind != "activity")
+        is_major = label_format.is_uppercase or (
+            kind not in (section.kind, "activity")
+            and not all(item.is_uppercase for item in formats)
+        )
         return is_alone and is_as_prominent and is_major and not SUBHEADING_PATTERN.match(line.text)
     return is_alone and (is_as_prominent or label_format.is_uppercase or label_format.is_bold)
 
@@ -150,8 +171,5 @@ def _is_unknown_heading(line: Line, exclusive_formats: set[HeadingFormat]) -> bo
         and not line.is_bullet
         and len(line.text) > 4
         and len(line.text.split()) <= MAX_UNKNOWN_HEADING_WORD_COUNT
-        and not re.search(r"[\t|@\d]", line.text)
-        and not find_date_ranges(line.text)
-        # Without font sizes, a name in capitals looks like a heading.
-        and line.style.size > 0
+        and not re.search(r"[\t|@\d]|: ", line.text)
     )

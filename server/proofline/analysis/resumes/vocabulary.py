@@ -16,6 +16,7 @@ def _load_words(name: str) -> frozenset[str]:
 ACTION_VERBS = _load_words("action_verbs")
 CITIES = _load_words("cities")
 CITY_PREFIXES = _load_words("city_prefixes")
+CITY_STATES = _load_words("city_states")
 CITY_SUFFIXES = _load_words("city_suffixes")
 COMPOUND_PARTS = _load_words("compound_parts")
 CREDENTIALS = _load_words("credentials")

@@ -5,9 +5,10 @@ from dataclasses import dataclass
 
 from proofline.analysis.resumes.dates import is_date_only
 from proofline.analysis.resumes.headings import classify_heading
-from proofline.analysis.resumes.readers.pdf_rows import Cell
+from proofline.analysis.resumes.readers.pdf_cells import Cell
 
-MIN_COLUMN_CELL_COUNT = 4
+MIN_COLUMN_CELL_COUNT = 2
+MIN_PAGE_SHARE = 0.4
 # In points. It absorbs rounding, and markers that hang into the gutter.
 GUTTER_MARGIN = 2
 
@@ -31,7 +32,7 @@ def find_gutter(cells: list[Cell], previous_gutter: Gutter | None) -> Gutter | N
     """
     if previous_gutter and not any(_crosses(cell, previous_gutter.x) for cell in cells[1:-1]):
         return Gutter(previous_gutter.x, -1e9, 1e9, previous_gutter.is_sidebar_left)
-    heading_ids = {id(cell) for cell in cells if classify_heading(cell.text) or "@" in cell.text}
+
     left_counts = Counter(int(cell.left) for cell in cells)
     best_gutter, best_count = None, 0
     for x in sorted(left - GUTTER_MARGIN for left, count in left_counts.items() if count > 1):
@@ -39,7 +40,11 @@ def find_gutter(cells: list[Cell], previous_gutter: Gutter | None) -> Gutter | N
         inner_cells = [cell for cell in cells if top < cell.baseline < bottom]
         left = [cell for cell in inner_cells if cell.left < x]
         right = [cell for cell in inner_cells if cell.left >= x]
-        is_split = _is_column(left, heading_ids) and _is_column(right, heading_ids)
+        is_split = (
+            len(inner_cells) > MIN_PAGE_SHARE * len(cells)
+            and _is_column(left)
+            and _is_column(right)
+        )
         if is_split and len(inner_cells) > best_count and not _is_label_margin(left, right):
             is_sidebar_left = _count_characters(left) < _count_characters(right)
             best_gutter, best_count = Gutter(x, top, bottom, is_sidebar_left), len(inner_cells)
@@ -64,14 +69,18 @@ def _find_uncrossed_range(cells: list[Cell], x: float) -> tuple[float, float]:
     return (top, 1e9) if count > best_count else best_range
 
 
-def _is_column(cells: list[Cell], heading_ids: set[int]) -> bool:
-    content_count = sum(
-        id(cell) not in heading_ids and not is_date_only(cell.text) for cell in cells
+def _is_column(cells: list[Cell]) -> bool:
+    cells = sorted(cells, key=lambda cell: cell.baseline)
+    kinds = [classify_heading(cell.text) for cell in cells]
+    heading_count = len(cells) - kinds.count(None)
+    date_count = sum(is_date_only(cell.text) for cell in cells)
+    if len(cells) - heading_count - date_count < MIN_COLUMN_CELL_COUNT:
+        return False
+    # One heading word halfway down, such as 'Tools', may be just an item in a grid of skills.
+    has_sections = (
+        heading_count > 1 or any(kinds[:3]) or "experience" in kinds or "education" in kinds
     )
-    has_heading = any(id(cell) in heading_ids and classify_heading(cell.text) for cell in cells)
-    has_email = any("@" in cell.text and id(cell) in heading_ids for cell in cells)
-    is_contact_column = has_email and not any(is_date_only(cell.text) for cell in cells)
-    return (has_heading or is_contact_column) and content_count >= MIN_COLUMN_CELL_COUNT
+    return has_sections or (date_count == 0 and any("@" in cell.text for cell in cells))
 
 
 def _is_label_margin(left: list[Cell], right: list[Cell]) -> bool:

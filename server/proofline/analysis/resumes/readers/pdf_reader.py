@@ -10,10 +10,11 @@ from pypdf import PasswordType, PdfReader
 from proofline.analysis.resumes.errors import ResumeParseError
 from proofline.analysis.resumes.lines import Line
 from proofline.analysis.resumes.readers.page_furniture import remove_page_furniture
+from proofline.analysis.resumes.readers.pdf_cells import build_cells
 from proofline.analysis.resumes.readers.pdf_columns import Gutter, find_gutter
 from proofline.analysis.resumes.readers.pdf_fonts import PdfFont
 from proofline.analysis.resumes.readers.pdf_glyphs import PageInterpreter
-from proofline.analysis.resumes.readers.pdf_rows import build_cells, build_rows
+from proofline.analysis.resumes.readers.pdf_rows import build_rows
 from proofline.analysis.resumes.readers.wrapping import join_pdf_lines
 
 MAX_PAGE_COUNT = 10

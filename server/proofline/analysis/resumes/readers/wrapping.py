@@ -1,11 +1,11 @@
 """Joins the rows of a wrapped bullet, paragraph or name into one line."""
 
 import re
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Callable
 from dataclasses import replace
 
-from proofline.analysis.resumes.dates import find_date_ranges
+from proofline.analysis.resumes.dates import find_date_ranges, is_date_only
 from proofline.analysis.resumes.headings import classify_heading
 from proofline.analysis.resumes.lines import SOFT_HYPHEN, Line
 from proofline.analysis.resumes.locations import (
@@ -25,7 +25,11 @@ from proofline.analysis.resumes.vocabulary import (
 HYPHENS = "-‐‑"
 LABEL_PATTERN = re.compile(r"[A-Z][\w &/'’-]{1,30}:(?:\s|$)")
 CONTACT_PATTERN = re.compile(r"\S@\S|https?://|www\.|\.com/|\d{3}[ .-]\d{4}")
+# In points.
 ALIGNMENT_TOLERANCE = 2.5
+SIZE_TOLERANCE = 0.6
+# The items of a list in a sidebar are shorter, however little room they leave.
+MIN_WRAPPED_NAME_LENGTH = 22
 # Baselines further apart than this many font sizes belong to separate paragraphs.
 MAX_LEADING_RATIO = 1.9
 # No page fits more characters in a row, so longer rows prove that a text is not hard-wrapped.
@@ -42,13 +46,17 @@ def join_text_lines(rows: list[Line], *, may_be_wrapped: bool = True) -> list[Li
     Without `may_be_wrapped`, only a sentence that the author broke by hand is joined.
     """
     row_length = max((len(row.text) for row in rows if "\t" not in row.text), default=0)
+    headings = _find_heading_rows(rows)
     is_hard_wrapped = MIN_WRAPPED_ROW_LENGTH <= row_length <= MAX_ROW_LENGTH and any(
-        _starts_in_lowercase(row) and not row.is_bullet and not _is_heading(row) and " " in row.text
+        _starts_in_lowercase(row)
+        and not row.is_bullet
+        and row.text not in headings
+        and " " in row.text
         for row in rows
     )
 
     def is_continuation(first: Line, last: Line, row: Line) -> bool:
-        if not _could_continue(first, last, row):
+        if not _could_continue(first, last, row) or row.text in headings:
             return False
         needed_length = len(last.text) + len(row.text.split(" ")[0])
         if _starts_in_lowercase(row) or _ends_mid_sentence(last):
@@ -62,50 +70,57 @@ def join_text_lines(rows: list[Line], *, may_be_wrapped: bool = True) -> list[Li
 
 def join_pdf_lines(rows: list[Line], *, is_hyphenated: bool) -> list[Line]:
     """Join the rows of one column. `is_hyphenated` says that the typesetter breaks words."""
-    boxes = [row.box for row in rows if row.box]
-    column_right = max((box.right for box in boxes), default=0)
+    column_right = max((row.box.right for row in rows if row.box), default=0)
     # Bullets may be narrower than the column, for example beside a column of dates.
     right_by_indent: dict[int, float] = defaultdict(float)
     for row in rows:
         if row.box and "\t" not in row.text:
             indent = round(row.box.text_left)
             right_by_indent[indent] = max(right_by_indent[indent], row.box.right)
+    header_lefts = {
+        round(row.box.left)
+        for row in rows
+        if row.box and not row.is_bullet and _ends_with_date(row)
+    }
 
     def is_continuation(first: Line, last: Line, row: Line) -> bool:
         if not (first.box and last.box and row.box and _could_continue(first, last, row)):
             return False
-        size = max(row.styles).size
+        size = row.style.size
         leading = row.box.baseline - last.box.baseline
-        is_same_page = row.box.page_index == last.box.page_index
-        if is_same_page and not 0 < leading < MAX_LEADING_RATIO * size:
+        if row.box.page_index == last.box.page_index and leading > MAX_LEADING_RATIO * size:
             return False
-        is_aligned = abs(row.box.left - first.box.text_left) < ALIGNMENT_TOLERANCE
-        is_outdented = row.box.left < first.box.left - ALIGNMENT_TOLERANCE
-        text_width = row.box.right - row.box.left
-        word_width = text_width * (len(row.text.split(" ")[0]) + 2) / len(row.text)
-        right = right_by_indent[round(first.box.text_left)] if first.is_bullet else column_right
-        is_full = last.box.right + word_width > right - size
-        is_same_style = row.style in (last.styles[-1], last.styles[-2:][0])
-        if _starts_in_lowercase(row) or _ends_mid_sentence(last):
+        is_same_style = row.style in last.styles[-2:]
+        is_hanging = (
+            first.is_bullet
+            and abs(row.box.left - first.box.text_left) < ALIGNMENT_TOLERANCE
+            and round(row.box.left) not in header_lefts
+        )
+        if classify_heading(row.text) and not (is_same_style and first.is_bullet):
+            return False
+        if _ends_mid_sentence(last):
+            return first.is_bullet or is_same_style
+        if _starts_in_lowercase(row):
             has_room = last.box.right < (first.box.left + column_right) / 2
             return first.is_bullet or (is_same_style and not has_room)
-        if is_outdented or not is_full or abs(row.style.size - last.styles[-1].size) > 0.6:
+        word_share = (len(row.text.split(" ")[0]) + 2) / len(row.text)
+        right = right_by_indent[round(first.box.text_left)] if first.is_bullet else column_right
+        is_full = last.box.right + word_share * (row.box.right - row.box.left) > right - size
+        is_outdented = row.box.left < first.box.left - ALIGNMENT_TOLERANCE
+        if is_outdented or not is_full or abs(size - last.styles[-1].size) > SIZE_TOLERANCE:
             return False
-        is_hanging = is_aligned and first.is_bullet and not _is_header_indent(row, header_lefts)
-        return is_hanging or (is_same_style and _continues_full_row(first, last, row))
+        if is_hanging:
+            return is_same_style or is_sentence_case(row.text) or not row.text[0].isalpha()
+        has_hanging_indent = first.is_bullet and round(first.box.text_left) in hanging_indents
+        is_possible = is_same_style and not has_hanging_indent and not classify_heading(row.text)
+        return is_possible and _continues_full_row(first, last, row)
 
-    header_lefts = {
+    hanging_indents = {
         round(row.box.left)
         for row in rows
-        if row.box and not row.is_bullet and (_is_heading(row) or _looks_like_entry_header(row))
-    }
+        if row.box and not row.is_bullet and row.text[0].islower()
+    } - header_lefts
     return _join_rows(rows, is_continuation, is_hyphenated=is_hyphenated)
-
-
-def _is_header_indent(row: Line, header_lefts: set[int]) -> bool:
-    """Whether `row` starts where headers do, or may be one, so that its indent proves nothing."""
-    is_shared_indent = row.box is not None and round(row.box.left) in header_lefts
-    return is_shared_indent or row.style.is_bold or LABEL_PATTERN.match(row.text) is not None
 
 
 def _join_rows(
@@ -124,22 +139,24 @@ def _join_rows(
 def _could_continue(first: Line, last: Line, row: Line) -> bool:
     if row.is_bullet or row.starts_column or "\t" in row.text:
         return False
-    if _is_heading(row):
-        return row.text.islower() and _ends_mid_sentence(last)
     if first.is_bullet:
         return True
     has_contact = CONTACT_PATTERN.search(last.text) or CONTACT_PATTERN.search(row.text)
-    return not has_contact and not _is_heading(last) and not _ends_with_date(last)
+    return not has_contact and not classify_heading(last.text) and not _ends_with_date(last)
 
 
 def _continues_full_row(first: Line, last: Line, row: Line) -> bool:
     """Decide for a capitalized `row` after a `last` row that had no room for its first word."""
     if _looks_like_entry_header(row) or LABEL_PATTERN.match(row.text):
         return False
-    if not first.is_bullet and _looks_like_entry_header(last):
+    if not first.is_bullet and (
+        len(last.text) < MIN_WRAPPED_NAME_LENGTH or _looks_like_entry_header(last)
+    ):
         return False
     if last.text.endswith("."):
-        return is_sentence_case(row.text) and is_sentence_case(last.text)
+        is_sentence = is_sentence_case(row.text) or (row.text.endswith(".") and " the " in row.text)
+        is_prose = is_sentence and is_sentence_case(last.text)
+        return is_prose and not row.text.partition(" ")[0].isupper()
     return first.is_bullet or not (starts_with_action_verb(row.text) and is_sentence_case(row.text))
 
 
@@ -158,8 +175,12 @@ def _looks_like_entry_header(row: Line) -> bool:
     )
 
 
-def _is_heading(row: Line) -> bool:
-    return classify_heading(row.text) is not None and not row.text.endswith(".")
+def _find_heading_rows(rows: list[Line]) -> set[str]:
+    """Return the headings in the usual letter case; in another, 'experience' ends a sentence."""
+    texts = [row.text for row in rows if classify_heading(row.text) and not row.text.endswith(".")]
+    cases = Counter((text.isupper(), text.islower()) for text in texts)
+    usual_case = max(cases, key=cases.__getitem__, default=None)
+    return {text for text in texts if text.isupper() or (False, text.islower()) == usual_case}
 
 
 def _ends_with_date(row: Line) -> bool:
@@ -182,6 +203,7 @@ def _ends_mid_sentence(row: Line) -> bool:
 
 
 def _merge_rows(rows: list[Line], document_words: set[str], is_hyphenated: bool) -> Line:
+    rows = _move_aligned_cell_to_end(rows)
     texts: list[str] = []
     styles = []
     for row, next_row in zip(rows, [*rows[1:], None], strict=True):
@@ -195,6 +217,16 @@ def _merge_rows(rows: list[Line], document_words: set[str], is_hyphenated: bool)
         texts.append(text)
         styles += [*row.styles, row.styles[-1]][: len(text)]
     return replace(rows[0], text="".join(texts), styles=tuple(styles))
+
+
+def _move_aligned_cell_to_end(rows: list[Line]) -> list[Line]:
+    """Keep a right-aligned date or location on the first row from interrupting the sentence."""
+    head, tab, cell = rows[0].text.rpartition("\t")
+    if len(rows) == 1 or not tab or not (is_date_only(cell) or is_location(cell)):
+        return rows
+    cell_styles = rows[0].styles[len(head) :]
+    last = replace(rows[-1], text=rows[-1].text + tab + cell, styles=rows[-1].styles + cell_styles)
+    return [rows[0].slice_text(0, len(head)), *rows[1:-1], last]
 
 
 def _is_word_break(text: str, next_text: str, words: set[str], is_hyphenated: bool) -> bool:
