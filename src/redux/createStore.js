@@ -2,16 +2,27 @@ import {combineSlices, configureStore, createListenerMiddleware} from '@reduxjs/
 import {appearanceChanged, appearanceSlice} from './appearanceSlice';
 import {draftReviewSlice} from './draftReviewSlice';
 import {networkSlice} from './networkSlice';
-import {saveAppearance} from './persistence';
+import {saveAppearance, saveRemindersEnabled} from './persistence';
+import {remindersSlice, remindersToggled} from './remindersSlice';
 import {sessionSlice} from './sessionSlice';
 
-const rootReducer = combineSlices(appearanceSlice, draftReviewSlice, networkSlice, sessionSlice);
+const rootReducer = combineSlices(
+  appearanceSlice,
+  draftReviewSlice,
+  networkSlice,
+  remindersSlice,
+  sessionSlice,
+);
 
 export function createStore(preloadedState) {
   const listener = createListenerMiddleware();
   listener.startListening({
     actionCreator: appearanceChanged,
     effect: action => saveAppearance(action.payload),
+  });
+  listener.startListening({
+    actionCreator: remindersToggled,
+    effect: action => saveRemindersEnabled(action.payload),
   });
 
   return configureStore({

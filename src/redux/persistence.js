@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {appearanceChanged} from './appearanceSlice';
+import {remindersToggled} from './remindersSlice';
 import {sessionRestored} from './sessionSlice';
-import {ACCOUNT_ID_KEY, APPEARANCE_KEY} from './storageKeys';
+import {ACCOUNT_ID_KEY, APPEARANCE_KEY, REMINDERS_ENABLED_KEY} from './storageKeys';
 
 export function saveAccountId(accountId) {
   return accountId
@@ -13,14 +14,19 @@ export function saveAppearance(appearance) {
   return AsyncStorage.setItem(APPEARANCE_KEY, appearance);
 }
 
-/** Load the session and the appearance. A value that cannot be read counts as absent. */
+export function saveRemindersEnabled(isEnabled) {
+  return AsyncStorage.setItem(REMINDERS_ENABLED_KEY, String(isEnabled));
+}
+
+/** Load the session and the preferences. A value that cannot be read counts as absent. */
 export async function restoreState(store, {api, secureStorage, crashReporting}) {
   const reads = [
     secureStorage.getToken(),
     AsyncStorage.getItem(ACCOUNT_ID_KEY),
     AsyncStorage.getItem(APPEARANCE_KEY),
+    AsyncStorage.getItem(REMINDERS_ENABLED_KEY),
   ];
-  const [token, accountId, appearance] = await Promise.all(
+  const [token, accountId, appearance, remindersEnabled] = await Promise.all(
     reads.map(read => read.catch(error => crashReporting.recordError(error))),
   );
 
@@ -28,6 +34,9 @@ export async function restoreState(store, {api, secureStorage, crashReporting}) 
   api.setToken(token && accountId ? token : null);
   if (appearance) {
     store.dispatch(appearanceChanged(appearance));
+  }
+  if (remindersEnabled === 'false') {
+    store.dispatch(remindersToggled(false));
   }
   store.dispatch(sessionRestored({accountId, hasToken: Boolean(token)}));
 }
