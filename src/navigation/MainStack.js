@@ -12,6 +12,7 @@ import {DraftQueueScreen} from '../screens/searches/DraftQueueScreen';
 import {DeleteAccountScreen} from '../screens/settings/DeleteAccountScreen';
 import {PrivacyScreen} from '../screens/settings/PrivacyScreen';
 import {StoreScreen} from '../screens/store/StoreScreen';
+import {usePurchaseRecovery} from '../screens/store/usePurchaseRecovery';
 import {ApplicationDetailScreen} from '../screens/tracker/ApplicationDetailScreen';
 import {MainTabs} from './MainTabs';
 import {ROUTES} from './routes';
@@ -19,6 +20,7 @@ import {ROUTES} from './routes';
 const Stack = createNativeStackNavigator();
 
 export function MainStack() {
+  usePurchaseRecovery();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name={ROUTES.Tabs} component={MainTabs} />

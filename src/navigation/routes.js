@@ -1,5 +1,6 @@
 export const ROUTES = {
   SignIn: 'SignIn',
+  /** Params: `{email}` */
   SignInCode: 'SignInCode',
 
   Welcome: 'Welcome',

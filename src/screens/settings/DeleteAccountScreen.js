@@ -1,3 +1,86 @@
-import {Screen} from '../../components';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, ErrorNotice, Notice, Screen, Text, TextField, useSnackbar} from '../../components';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useScrollAboveKeyboard} from '../../hooks/useScrollAboveKeyboard';
+import {useAccountQuery} from '../../queries/account';
+import {useDeleteAccountMutation} from '../../queries/accountDeletion';
+import {useCreditsQuery} from '../../queries/credits';
+import {StatementList} from './StatementList';
 
-export const DeleteAccountScreen = () => <Screen title="DeleteAccount" />;
+const DELETED_DATA_ICONS = {
+  facts: 'text-box-check-outline',
+  applications: 'briefcase-outline',
+  account: 'account-outline',
+};
+
+export function DeleteAccountScreen() {
+  const {t} = useTranslation('settings');
+  const {showSnackbar} = useSnackbar();
+  const isOnline = useIsOnline();
+  const {data: account} = useAccountQuery();
+  const {data: credits} = useCreditsQuery();
+  const {scrollRef, onFormLayout} = useScrollAboveKeyboard();
+  const [confirmation, setConfirmation] = useState('');
+  const deleteAccount = useDeleteAccountMutation({
+    onDeleted: ({needsAppleRevocation}) =>
+      showSnackbar(t(needsAppleRevocation ? 'deletion.doneExceptApple' : 'deletion.done'), {
+        action: {label: t('close')},
+      }),
+  });
+  const balance = credits?.balance ?? account?.credits;
+  const word = t('deletion.word');
+  const isConfirmed = confirmation.trim().toUpperCase() === word;
+
+  const footer = (
+    <>
+      <ErrorNotice error={deleteAccount.error} />
+      <Button
+        variant="dangerFilled"
+        label={t('deletion.submit')}
+        loading={deleteAccount.isPending}
+        disabled={!isConfirmed || !isOnline}
+        onPress={() => deleteAccount.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('deletion.title')}
+      offlineMessage={t('deletion.offlineMessage')}
+      scrollRef={scrollRef}
+      footer={footer}>
+      <Text role="heading" variant="title">
+        {t('deletion.heading')}
+      </Text>
+      <Text color="textSecondary">{t('deletion.message')}</Text>
+      <StatementList
+        keyPrefix="deletion.data"
+        icons={DELETED_DATA_ICONS}
+        tone="neutral"
+        values={{email: account?.email ?? ''}}
+      />
+      {balance > 0 ? (
+        <Notice
+          tone="warning"
+          title={t('deletion.lostCredits', {count: balance})}
+          message={t('deletion.noRefund')}
+        />
+      ) : null}
+      <View onLayout={onFormLayout}>
+        <TextField
+          onPage
+          label={t('deletion.confirmLabel', {word})}
+          value={confirmation}
+          onChangeText={setConfirmation}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      </View>
+    </Screen>
+  );
+}
