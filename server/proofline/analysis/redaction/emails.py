@@ -21,7 +21,7 @@ _LOCAL_PART = (
     rf"|(?<![{UNSPACED_SCRIPTS}])[{UNSPACED_SCRIPTS}]++"
     r'|"[^"\n]{1,64}")'
 )
-_BRACKETED_AT = r" ?[\[({<] ?(?:at|@|arroba) ?[\])}>] ?"
+_BRACKETED_AT = r" ?[\[({<] ?(?:at|@|arroba) ?[\])}>] ?| [-_*]at[-_*] "
 _KNOWN_DOMAIN = rf"(?P<domain>(?:{DOMAIN_LABEL}{_DOT}){{1,6}}{TOP_LEVEL_DOMAIN})"
 _ANY_DOMAIN = rf"(?:{DOMAIN_LABEL}{_DOT}){{1,6}}[^\W\d_{UNSPACED_SCRIPTS}]{{2,}}"
 _WRAPPED_DOMAIN = rf"(?:{DOMAIN_LABEL}\s?[.,]\s?){{1,4}}(?:com|org|net|edu)\b"
@@ -42,7 +42,7 @@ _JOINED_EMAIL = re.compile(
     rf"(?<![\w.-])[\w.-]{{1,64}}[_-]at[_-][\w.-]{{1,64}}[_-]dot[_-]{TOP_LEVEL_DOMAIN}",
     re.IGNORECASE,
 )
-_EMAIL_CUE = re.compile(rf"\b{build_alternation('email_cues')}\b[^.\n]*$", re.IGNORECASE)
+_EMAIL_CUE = re.compile(rf"\b{build_alternation('email_cues')}(?: me| us| address)?(?: at| to| on| is| via)?[: -]+$", re.IGNORECASE)
 _ADDRESS_SYNTAX = re.compile(r"\w[._+]\w{2}|[a-z]\d")
 _CUE_DISTANCE = 30
 _PROSE_WORDS = get_words("prose_words")

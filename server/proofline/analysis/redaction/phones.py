@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from proofline.analysis.redaction.vocabulary import build_alternation
 
 _YEAR = r"(?:19|20)\d\d"
-_SEPARATOR = r"(?: ?[-.·/] ?| {1,2})"
+_SEPARATOR = r"(?: ?[-.·•_/] ?| {1,2})"
 _START = r"(?<![\d$€£¥₹])(?<!\d[.,])"
 _END = r"(?![\d%]|[.,]\d{1,3}(?!\d))"
 _EXTENSION = r"(?:[ ,;]{0,2}\(?(?:extension|extn|ext|ramal|poste|x|#)[.:=]? ?\d{1,6}(?!\d))?"
@@ -18,9 +18,10 @@ _NORTH_AMERICAN = (
     rf"(?:\( ?\d{{3}} ?\){_SEPARATOR}?|[2-9]\d\d{_SEPARATOR}?)\d{{3}}(?:{_SEPARATOR}|-\n)?\d{{4}}"
 )
 _INTERNATIONAL = rf"\(?(?:\+ ?\(?|00 ?)[1-9]{_NEXT_DIGIT}{{7,14}}"
-_TRUNK_PREFIXED = rf"\(?0(?![.,]){_NEXT_DIGIT}{{8,13}}"
+_TRUNK_PREFIXED = rf"(?<!\d-)(?!\d{{5}}-\d{{4}}(?![ -]?\d))\(?0(?![.,]){_NEXT_DIGIT}{{8,13}}"
 _AREA_CODE = rf"(?:\d{{1,3}} )?\((?!{_YEAR})\d{{2,4}}\){_NEXT_DIGIT}{{7,9}}"
 _INDIAN = r"(?:91[ -])?(?!\d\d000)\d{5}[ -](?!\d\d000)\d{5}"
+_GROUPED_BY_THREE = r"(?<!\d )[679]\d\d(?:[ .-]\d{3}){2}(?![ .-]\d)|[6-9]\d\d(?: \d\d){3}"
 _CHINESE = rf"(?:86[ -])?1\d\d[ .-](?!{_YEAR}.{_YEAR})\d{{4}}[ .-]\d{{4}}"
 _BRAZILIAN = rf"(?:55 )?\d\d[ -](?!{_YEAR}.{_YEAR})(?:9 ?)?\d{{4}}[ -]\d{{4}}"
 _UNSEPARATED = r"\d{10,13}"
@@ -34,7 +35,8 @@ _SHAPES = (
     _INDIAN,
     _CHINESE,
     _BRAZILIAN,
-    _UNSEPARATED,
+_GROUPED_BY_THREE,
+_UNSEPARATED,
     _LOCAL,
 )
 _PHONE = re.compile(rf"{_START}(?! )(?:{'|'.join(_SHAPES)}){_END}{_EXTENSION}", re.IGNORECASE)
@@ -47,6 +49,8 @@ _LABELLED_PHONE = re.compile(
     rf"{_PHONE_LABEL}(?P<number>(?!{_YEAR} ?- ?{_YEAR})\(?\d{_NEXT_DIGIT}{{6,12}}{_END}{_EXTENSION})",
     re.IGNORECASE,
 )
+_DIGIT_NAME = build_alternation("digit_names")
+_SPELLED_PHONE = re.compile(rf"\b{_DIGIT_NAME}(?:[ ,.-]{{1,3}}{_DIGIT_NAME}){{6,}}\b", re.IGNORECASE)
 _DATE = re.compile(rf"\(?\d\d?[./-](?:\d\d?[./-])?{_YEAR}(?!\d)|0\d[./]\d\d ?- ?\d\d[./]\d\d$")
 _ROUND_AMOUNT = re.compile(r"\+?\d{1,3}(?:[ .]\d{3})*[ .]000$|\d+00000$")
 _IDENTIFIER_LABEL = re.compile(
@@ -62,6 +66,8 @@ def find_phone_spans(text: str) -> Iterator[tuple[int, int]]:
         is_identifier = _IDENTIFIER_LABEL.search(text, label_start, match.start())
         if not is_identifier and not _is_date_or_amount(match[0]):
             yield match.span()
+    for match in _SPELLED_PHONE.finditer(text):
+        yield match.span()
     for match in _LABELLED_PHONE.finditer(text):
         if not _is_date_or_amount(match["number"]):
             yield match.span("number")

@@ -20,5 +20,5 @@ def build_alternation(list_name: str) -> str:
 UNSPACED_SCRIPTS = r"\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af"
 WORD_CHARACTER = rf"(?:[^\W{UNSPACED_SCRIPTS}]|[\u0300-\u036f])"
 DOMAIN_LABEL = rf"{WORD_CHARACTER}++(?:-++{WORD_CHARACTER}++)*+"
-TOP_LEVEL_DOMAIN = rf"{build_alternation('top_level_domains')}(?!{WORD_CHARACTER})"
-BRACKETED_DOT = r" ?[\[({<] ?(?:dot|punkt|ponto|punto|point|\.) ?[\])}>] ?"
+TOP_LEVEL_DOMAIN = rf"(?=[a-z]{{2}}){build_alternation('top_level_domains')}(?!{WORD_CHARACTER})"
+BRACKETED_DOT = r"(?: ?[\[({<] ?(?:dot|punkt|ponto|punto|point|\.) ?[\])}>] ?| [-_*]dot[-_*] )"

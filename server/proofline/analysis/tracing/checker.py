@@ -18,6 +18,10 @@ from proofline.analysis.tracing.checks.statements import check_statements
 from proofline.analysis.tracing.checks.titles import check_titles
 from proofline.analysis.tracing.context import CheckContext
 from proofline.analysis.tracing.models import CitedFact, Finding, LineKind, PostingContext
+from proofline.analysis.tracing.passage import Passage
+
+# Each number is compared with each number of the facts, so their count bounds the time.
+MAX_QUANTITY_COUNT = 40
 
 # Of two findings on the same words, the earlier check gives the more specific reason.
 _CHECKS = (
@@ -61,8 +65,15 @@ def check_line(
         message = "This line isn't based on any of your confirmed facts."
         return [Finding("citation", 0, len(line), message, is_definite=True)]
 
+    passage = Passage(line)
+    if len(passage.quantities) > MAX_QUANTITY_COUNT:
+        message = (
+            f"This line has more than {MAX_QUANTITY_COUNT} numbers. Split it to have it checked."
+        )
+        return [Finding("length", 0, len(line), message, is_definite=False)]
+
     context = CheckContext(
-        line, kind=kind, facts=facts, posting=posting, printed_under=printed_under
+        passage, kind=kind, facts=facts, posting=posting, printed_under=printed_under
     )
     return _remove_overlaps(finding for check in _CHECKS for finding in check(context))
 

@@ -16,7 +16,7 @@ def find_claim_indexes(line: Passage, posting: PostingContext, *, has_facts: boo
     claim_indexes: set[int] = set()
     is_claim = False
     for index, token in enumerate(line.tokens):
-        if index == 0 or line.sentence_numbers[index] != line.sentence_numbers[index - 1]:
+        if line.opens_sentence(index):
             is_claim = has_facts or token.is_verb_form or _opens_with_employer(line, index)
         is_claim = is_claim_by_start.get(index, is_claim)
         if is_claim:

@@ -11,7 +11,11 @@ from proofline.analysis.tracing.support import find_paraphrased_indexes, find_st
 from proofline.analysis.tracing.vocabulary import Mention
 
 NOT_IN_FACTS = "“{text}” isn't in your facts."
+OPPOSITE_OF_FACT = "“{text}” says the opposite of your fact, which says “{fact_text}”."
+MORE_THAN_FACT = "“{text}” claims more than your fact, which says “{fact_text}”."
 _MAX_LABEL_LENGTH = 4
+# Bounds the time that a much-repeated word takes.
+_MAX_OCCURRENCE_COUNT = 12
 
 
 class CheckContext:
@@ -19,7 +23,7 @@ class CheckContext:
 
     def __init__(
         self,
-        line: str,
+        line: Passage,
         *,
         kind: LineKind,
         facts: Sequence[CitedFact],
@@ -30,7 +34,7 @@ class CheckContext:
         self.facts = facts
         self.posting = posting
         self.printed_under = printed_under
-        self.line = Passage(line)
+        self.line = line
         self.evidence = Passage("\n".join(fact.text for fact in facts))
         self.headings = Passage(
             "\n".join(name for fact in facts for name in (fact.employer, fact.title) if name)
@@ -102,8 +106,12 @@ class CheckContext:
 
     def find_evidence_indexes(self, line_indexes: Iterable[int]) -> list[int]:
         """Return the evidence tokens that have the stem of one of the line's tokens."""
-        stems = {self.line.tokens[index].stem for index in line_indexes}
-        return [index for index, token in enumerate(self.evidence.tokens) if token.stem in stems]
+        stems = sorted(self.line.get_stems(line_indexes))
+        return [
+            index
+            for stem in stems
+            for index in self.evidence.indexes_by_stem.get(stem, [])[:_MAX_OCCURRENCE_COUNT]
+        ]
 
     def build_finding(
         self,

@@ -63,7 +63,8 @@ def _find_nouns(passage: Passage, indexes: range) -> list[int]:
     length = 1 if is_compound else _MAX_NOUN_PHRASE_LENGTH
     nouns: list[int] = []
     for index in range(start, min(start + length, clause_end)):
-        if not passage.is_content(index) or (nouns and passage.tokens[index].is_past_form):
+        is_participle = passage.tokens[index].is_past_form and passage.get_gap(index) != "-"
+        if not passage.is_content(index) or (nouns and is_participle):
             break
         nouns.append(index)
     return nouns

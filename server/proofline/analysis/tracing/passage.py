@@ -6,7 +6,7 @@ from itertools import islice
 
 from proofline.analysis.tracing.date_parser import parse_dates
 from proofline.analysis.tracing.quantity_parser import parse_quantities
-from proofline.analysis.tracing.tokens import fold_punctuation, tokenize
+from proofline.analysis.tracing.tokens import fold_characters, tokenize
 from proofline.analysis.tracing.vocabulary import Group, Mention, find_mentions
 
 _SENTENCE_BREAK = re.compile(r"[;\n!?|•]|\.\s")
@@ -21,10 +21,14 @@ class Passage:
 
     def __init__(self, text: str) -> None:
         self.original_text = text
-        self.text = fold_punctuation(text)
+        self.text = fold_characters(text)
         self.tokens = tokenize(self.text)
         self.stems = frozenset(token.stem for token in self.tokens)
         self._token_ends = [token.end for token in self.tokens]
+
+        self.indexes_by_stem: dict[str, list[int]] = {}
+        for index, token in enumerate(self.tokens):
+            self.indexes_by_stem.setdefault(token.stem, []).append(index)
 
         self.sources: list[set[str | Group]] = [set() for _ in self.tokens]
         self._mentions: dict[str, list[Mention]] = defaultdict(list)
@@ -103,6 +107,12 @@ class Passage:
     def get_content_before(self, index: int, limit: int) -> list[int]:
         return self.get_content(range(index - 1, self.get_clause(index).start - 1, -1), limit)
 
+    def get_stems(self, indexes: Iterable[int]) -> set[str]:
+        return {self.tokens[index].stem for index in indexes}
+
+    def opens_sentence(self, index: int) -> bool:
+        return index == 0 or self.sentence_numbers[index] != self.sentence_numbers[index - 1]
+
     def get_meanings(self, indexes: Iterable[int]) -> set[str | Group]:
         """Return keys that are shared with the same words, their synonyms and abbreviations."""
         meanings: set[str | Group] = set()
@@ -112,7 +122,7 @@ class Passage:
         return meanings
 
     def find_phrase(self, phrase: str) -> Iterator[range]:
-        stems = [token.stem for token in tokenize(fold_punctuation(phrase))]
+        stems = [token.stem for token in tokenize(fold_characters(phrase))]
         if not stems or not self.stems.issuperset(stems):
             return
         for start in range(len(self.tokens)):

@@ -34,9 +34,10 @@ def find_stated_indexes(line: Passage, source: Passage) -> set[int]:
 
 def find_paraphrased_indexes(line: Passage, source: Passage) -> set[int]:
     """Return the tokens of line for which source has a synonym, a cognate or a special case."""
-    prefixes = {stem[:_SHARED_PREFIX_LENGTH] for stem in source.stems}
-    roots = {stem[:_MIN_ROOT_LENGTH] for stem in source.stems}
-    unprefixed_stems = {_remove_prefix(stem) for stem in source.stems}
+    stems = source.get_stems(source.get_content(range(len(source.tokens))))
+    prefixes = {stem[:_SHARED_PREFIX_LENGTH] for stem in stems}
+    roots = {stem[:_MIN_ROOT_LENGTH] for stem in stems}
+    unprefixed_stems = set(map(_remove_prefix, stems))
     paraphrased: set[int] = set()
     for index, token in enumerate(line.tokens):
         stem = token.stem
@@ -45,7 +46,7 @@ def find_paraphrased_indexes(line: Passage, source: Passage) -> set[int]:
             and (
                 stem[:_SHARED_PREFIX_LENGTH] in prefixes
                 or stem in roots
-                or stem[:_MIN_ROOT_LENGTH] in source.stems
+                or stem[:_MIN_ROOT_LENGTH] in stems
             )
         )
         has_synonym = not source.groups.isdisjoint(line.get_groups(index, "synonyms"))

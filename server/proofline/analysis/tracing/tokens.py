@@ -24,7 +24,10 @@ _AMERICAN_SPELLINGS = (
 _BASE_FORMS = {form: base[0] for base, forms in read_table("irregular_verbs") for form in forms}
 
 # Each character maps to one character, so offsets in the folded text hold in the original.
-_PUNCTUATION_FOLDING = str.maketrans("’‘\u00a0\u202f\u2009\u2010\u2011\u2212％", "''   ---%")
+# The last four match ASCII letters in a case-insensitive pattern, but not after casefold.
+_CHARACTER_FOLDING = str.maketrans(
+    "’‘\u00a0\u202f\u2009\u2010\u2011\u2212％İıſ\u212a", "''   ---%IisK"
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -52,8 +55,8 @@ class Token:
         return self.is_past_form or (len(self.word) > 5 and self.word.endswith("ing"))
 
 
-def fold_punctuation(text: str) -> str:
-    return text.translate(_PUNCTUATION_FOLDING)
+def fold_characters(text: str) -> str:
+    return text.translate(_CHARACTER_FOLDING)
 
 
 def tokenize(text: str) -> list[Token]:

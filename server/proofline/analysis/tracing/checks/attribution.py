@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from proofline.analysis.tracing.context import CheckContext
 from proofline.analysis.tracing.models import Finding
 from proofline.analysis.tracing.passage import Passage
-from proofline.analysis.tracing.tokens import fold_punctuation, tokenize
+from proofline.analysis.tracing.tokens import fold_characters, tokenize
 
 _MOVED_RESULT = "“{text}” is from your time at {fact_text}."
 _MIN_DISTINCTIVE_WORD_COUNT = 2
@@ -33,7 +33,7 @@ def _check_named_employers(context: CheckContext, employers: list[str]) -> Itera
         return
     for employer, indexes in _find_distinctive_indexes(context, employers).items():
         is_named = employer in employer_by_index.values()
-        if not is_named and line.get_mentions("job_change_cue"):
+        if not is_named and (line.get_mentions("job_change_cue") or _has_title(context, employer)):
             continue
         credited = [_get_credited_employers(line, index, employer_by_index) for index in indexes]
         moved_indexes = [
@@ -49,9 +49,19 @@ def _check_named_employers(context: CheckContext, employers: list[str]) -> Itera
                 moved_indexes[0],
                 moved_indexes[-1] + 1,
                 _MOVED_RESULT,
-                is_definite=not _is_school(context, employer),
+                is_definite=not _is_school(context, employer)
+                and (is_named or min(employer_by_index) < moved_indexes[0]),
                 fact_text=employer,
             )
+
+
+def _has_title(context: CheckContext, employer: str) -> bool:
+    """Whether the line identifies the job by its title instead."""
+    titles = [fact.title for fact in context.facts if fact.employer == employer and fact.title]
+    other_titles = " ".join(fact.title or "" for fact in context.facts if fact.employer != employer)
+    return any(
+        title not in other_titles and any(context.line.find_phrase(title)) for title in titles
+    )
 
 
 def _is_school(context: CheckContext, employer: str) -> bool:
@@ -70,7 +80,7 @@ def _find_employer_mentions(context: CheckContext, employers: list[str]) -> dict
     """Return the employer that each token names, by a word that no other employer has."""
     line = context.line
     words_by_employer = {
-        employer: {token.word for token in tokenize(fold_punctuation(employer))}
+        employer: {token.word for token in tokenize(fold_characters(employer))}
         for employer in employers
     }
     employer_by_index = {}
@@ -90,7 +100,7 @@ def _find_distinctive_indexes(context: CheckContext, employers: list[str]) -> di
     """Return, for each employer, the tokens of the line that only its facts have."""
     owners_by_stem: dict[str, set[str | None]] = {}
     for fact in context.facts:
-        for token in tokenize(fold_punctuation(fact.text)):
+        for token in tokenize(fold_characters(fact.text)):
             owners_by_stem.setdefault(token.stem, set()).add(fact.employer)
     line = context.line
     return {

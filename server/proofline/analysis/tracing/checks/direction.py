@@ -2,19 +2,19 @@
 
 from collections.abc import Iterator
 
-from proofline.analysis.tracing.context import CheckContext
+from proofline.analysis.tracing.context import OPPOSITE_OF_FACT, CheckContext
 from proofline.analysis.tracing.models import Finding
 from proofline.analysis.tracing.passage import Passage
 from proofline.analysis.tracing.vocabulary import Group, Mention
 
 _DIRECTIONS = ("direction_up", "direction_down")
 _METRIC_LENGTH = 5
-_OPPOSITE = "“{text}” says the opposite of your fact, which says “{fact_text}”."
 
 
 def check_direction(context: CheckContext) -> Iterator[Finding]:
     yield from _check_changes(context)
     yield from _check_opposites(context)
+    yield from _check_moves(context)
 
 
 def _find_metric(passage: Passage, change: Mention) -> list[int]:
@@ -35,13 +35,10 @@ def _check_changes(context: CheckContext) -> Iterator[Finding]:
     fact_metrics = [
         (change, _find_metric(evidence, change)) for change in evidence.get_mentions(*_DIRECTIONS)
     ]
-    fact_stems = [
-        (change, {evidence.tokens[index].stem for index in metric})
-        for change, metric in fact_metrics
-    ]
+    fact_stems = [(change, evidence.get_stems(metric)) for change, metric in fact_metrics]
     for change in context.get_claimed_mentions(*_DIRECTIONS):
         metric = _find_metric(line, change)
-        stems = {line.tokens[index].stem for index in metric}
+        stems = line.get_stems(metric)
         overlaps = [
             (len(stems & other_stems), fact_change.source == change.source, fact_change)
             for fact_change, other_stems in fact_stems
@@ -77,7 +74,7 @@ def _check_changes(context: CheckContext) -> Iterator[Finding]:
                 "direction",
                 change.start,
                 change.end,
-                _OPPOSITE,
+                OPPOSITE_OF_FACT,
                 is_definite=overlap > 0 and not context.is_stated(change),
                 fact_text=evidence.get_text(fact_change.start, fact_clause.stop),
             )
@@ -103,26 +100,56 @@ def _check_opposites(context: CheckContext) -> Iterator[Finding]:
         if (
             opposite
             and opposite.source not in line.groups
-            and _have_same_neighbor(context, mention, opposite)
+            and _get_neighbor_stems(line, mention) & _get_neighbor_stems(evidence, opposite)
         ):
             fact_text = evidence.get_text(opposite.start, opposite.end)
             yield context.build_finding(
                 "direction",
                 mention.start,
                 mention.end,
-                _OPPOSITE,
+                OPPOSITE_OF_FACT,
                 is_definite=False,
                 fact_text=fact_text,
             )
 
 
-def _have_same_neighbor(context: CheckContext, mention: Mention, opposite: Mention) -> bool:
-    def get_neighbor_stems(passage: Passage, span: Mention) -> set[str]:
-        indexes = passage.get_content_before(span.start, 3) + passage.get_content_after(
-            span.end - 1, 3
-        )
-        return {passage.tokens[index].stem for index in indexes}
-
-    return bool(
-        get_neighbor_stems(context.line, mention) & get_neighbor_stems(context.evidence, opposite)
+def _get_neighbor_stems(passage: Passage, mention: Mention) -> set[str]:
+    clause = passage.get_clause(mention.start)
+    indexes = range(max(mention.start - 4, clause.start), min(mention.end + 4, clause.stop))
+    return passage.get_stems(
+        index for index in indexes if not passage.is_listed(index, "function_word")
     )
+
+
+def _list_moves(passage: Passage) -> Iterator[tuple[list[int], list[int]]]:
+    """Yield the origin and the destination of each "from X to Y"."""
+    for clause in passage.clauses:
+        origin_start = None
+        for index in clause:
+            if passage.get_word(index) == "from":
+                origin_start = index
+            elif passage.get_word(index) == "to" and origin_start is not None:
+                origin = passage.get_content(range(origin_start, index), _METRIC_LENGTH)
+                yield origin, passage.get_content_after(index, max(len(origin), 2))
+                origin_start = None
+
+
+def _check_moves(context: CheckContext) -> Iterator[Finding]:
+    line, evidence = context.line, context.evidence
+    fact_moves = list(_list_moves(evidence))
+    for origin, destination in _list_moves(line):
+        origin_stems, destination_stems = line.get_stems(origin), line.get_stems(destination)
+        for fact_origin, fact_destination in fact_moves:
+            only_origin = evidence.get_stems(fact_origin) - evidence.get_stems(fact_destination)
+            only_destination = evidence.get_stems(fact_destination) - evidence.get_stems(
+                fact_origin
+            )
+            if origin_stems & only_destination and destination_stems & only_origin:
+                yield context.build_finding(
+                    "direction",
+                    origin[0],
+                    destination[-1] + 1,
+                    OPPOSITE_OF_FACT,
+                    is_definite=True,
+                    fact_text=evidence.get_text(fact_origin[0], fact_destination[-1] + 1),
+                )

@@ -12,12 +12,9 @@ def check_entities(context: CheckContext) -> Iterator[Finding]:
     unknown_indexes = [
         index
         for index in range(len(line.tokens))
-        if _is_name(context, index) and index not in context.stated_indexes
-    ]
-    unknown_indexes = [
-        index
-        for index in unknown_indexes
-        if not context.is_from_posting(index) and not _is_implied(context, index)
+        if _is_name(context, index)
+        and index not in context.supported_indexes
+        and not context.is_from_posting(index)
     ]
     for start, end in _group_adjacent(line, unknown_indexes):
         indexes = range(start, end)
@@ -36,16 +33,9 @@ def _is_name(context: CheckContext, index: int) -> bool:
         return False
     if any(map(str.isdigit, token.text)):
         return True
-    opens_sentence = index == 0 or line.sentence_numbers[index] != line.sentence_numbers[index - 1]
-    if opens_sentence or ":" in line.get_gap(index):
+    if line.opens_sentence(index) or ":" in line.get_gap(index):
         return token.text[1:] != token.text[1:].lower()
     return token.is_capitalized
-
-
-def _is_implied(context: CheckContext, index: int) -> bool:
-    """Match a general term, such as "M&A" for a fact about an acquisition."""
-    groups = context.line.get_groups(index, "implications")
-    return index in context.supported_indexes and any(group.side == 0 for group in groups)
 
 
 def _group_adjacent(line: Passage, indexes: list[int]) -> list[tuple[int, int]]:

@@ -10,6 +10,7 @@ from proofline.analysis.tracing.models import Finding
 _SWAP_MARGIN = 0.5
 _MISPLACEMENT_MARGIN = 1.2
 _MAX_SWAP_DISTANCE = 5
+_MAX_PART_DISTANCE = 3
 
 
 def check_measures(context: CheckContext) -> Iterator[Finding]:
@@ -21,7 +22,9 @@ def check_measures(context: CheckContext) -> Iterator[Finding]:
                 yield _build_finding(context, other, other_source, is_definite=True)
         if _has_other_position(measurement, source):
             yield _build_finding(context, measurement, source, is_definite=True)
-        elif _is_misplaced(context, measurement, source):
+        elif _is_misplaced(context, measurement, source) or _is_reused(
+            context, measurement, source
+        ):
             yield _build_finding(context, measurement, source, is_definite=False)
 
 
@@ -70,6 +73,42 @@ def _is_misplaced(context: CheckContext, measurement: Measurement, source: Measu
         map(context.is_novel, measurement.nouns)
     )
     return counts_something_new and not measurement.quantity.units
+
+
+def _is_reused(context: CheckContext, measurement: Measurement, source: Measurement) -> bool:
+    """Match a number that the fact states once and the line repeats in place of another."""
+    used_sources = [other for _, other in context.measurement_pairs if other]
+    line_count = sum(source.quantity.is_stated_by(other.quantity) for other in used_sources)
+    fact_count = sum(
+        source.quantity.is_stated_by(other.quantity) for other in context.fact_measurements
+    )
+    return line_count > fact_count and any(
+        other not in used_sources
+        and _are_comparable(measurement, other)
+        and measurement.get_affinity(other) >= measurement.get_affinity(source)
+        for other in context.fact_measurements
+    )
+
+
+def _is_whole_for_part(
+    context: CheckContext, measurement: Measurement, source: Measurement
+) -> bool:
+    """Match "passed 13 papers" for "passed 11 of 13 papers"."""
+    line, evidence = context.line, context.evidence
+    used_starts = {other.indexes.start for _, other in context.measurement_pairs if other}
+    for part in context.fact_measurements:
+        between = range(part.indexes.stop, source.indexes.start)
+        is_part = 0 < len(between) <= _MAX_PART_DISTANCE and evidence.get_word(between.start) in (
+            "of",
+            "out",
+        )
+        if is_part and part.indexes.start not in used_starts:
+            preceding_words = evidence.get_meanings(
+                evidence.get_content_before(part.indexes.start, 2)
+            )
+            line_words = line.get_meanings(line.get_content_before(measurement.indexes.start, 3))
+            return not preceding_words.isdisjoint(line_words)
+    return False
 
 
 def _build_finding(

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from proofline.analysis.tracing.context import CheckContext
+from proofline.analysis.tracing.context import OPPOSITE_OF_FACT, CheckContext
 from proofline.analysis.tracing.models import Finding
 from proofline.analysis.tracing.passage import Passage
 from proofline.analysis.tracing.vocabulary import Mention
@@ -26,18 +26,22 @@ def check_negation(context: CheckContext) -> Iterator[Finding]:
 
     for negation in _get_negations(evidence):
         negated = evidence.get_content_after(negation.end - 1, _NEGATED_LENGTH)
-        stems = {evidence.tokens[index].stem for index in negated}
         # A word that the facts also use elsewhere may come from there.
-        stems -= {token.stem for index, token in enumerate(evidence.tokens) if index not in negated}
+        stems = {
+            stem for stem in evidence.get_stems(negated) if len(evidence.indexes_by_stem[stem]) == 1
+        }
         indexes = [
-            index for index in sorted(context.claim_indexes) if line.tokens[index].stem in stems
+            index
+            for stem in sorted(stems)
+            for index in line.indexes_by_stem.get(stem, ())
+            if index in context.claim_indexes
         ]
         if indexes and not line.get_mentions("negation"):
             yield context.build_finding(
                 "negation",
                 indexes[0],
                 indexes[0] + 1,
-                "“{text}” says the opposite of your fact, which says “{fact_text}”.",
+                OPPOSITE_OF_FACT,
                 is_definite=False,
                 fact_text=evidence.get_text(negation.start, negated[-1] + 1),
             )

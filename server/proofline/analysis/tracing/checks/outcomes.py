@@ -41,6 +41,12 @@ def _find_objects(context: CheckContext, verb: Mention) -> list[int]:
     for index in range(verb.end, line.get_clause(verb.start).stop):
         if len(objects) == _OBJECT_LENGTH or index not in context.claim_indexes:
             break
+        if (
+            not objects
+            and line.is_listed(index, "outcome_verb")
+            and line.get_word(index - 1) == "to"
+        ):
+            continue
         if line.is_content(index):
             objects.append(index)
         elif objects and line.get_word(index) not in ("of", "the", "and"):

@@ -126,7 +126,7 @@ def _flag_dropped_word(
     context: CheckContext, dropped: Mention, names: list[int]
 ) -> Iterator[Finding]:
     evidence = context.evidence
-    stems = {evidence.tokens[index].stem for index in names}
+    stems = evidence.get_stems(names)
     for index in sorted(context.claim_indexes):
         if context.line.tokens[index].stem in stems:
             fact_text = evidence.get_text(dropped.start, dropped.end)

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from proofline.analysis.tracing.context import CheckContext
+from proofline.analysis.tracing.context import MORE_THAN_FACT, CheckContext
 from proofline.analysis.tracing.measurement import Measurement
 from proofline.analysis.tracing.models import Finding
 from proofline.analysis.tracing.passage import Passage
@@ -21,6 +21,7 @@ def check_qualifiers(context: CheckContext) -> Iterator[Finding]:
         yield from _check_bound(context, measurement, source)
         yield from _check_hedged_quantity(context, measurement, source)
     yield from _check_hedged_words(context)
+    yield from _check_victories(context)
 
 
 def _check_bound(
@@ -86,7 +87,7 @@ def _find_hedge(passage: Passage, indexes: range, list_name: str) -> Mention | N
     """Return a hedge that precedes the quantity with no other number between, or closely follows."""
     sentence_number = passage.sentence_numbers[indexes.start]
     for hedge in passage.get_mentions(list_name):
-        if passage.sentence_numbers[hedge.start] != sentence_number:
+        if passage.sentence_numbers[hedge.start] != sentence_number or _is_action(passage, hedge):
             continue
         if hedge.start < indexes.start:
             between = range(hedge.end, indexes.start)
@@ -106,6 +107,19 @@ def _find_hedge(passage: Passage, indexes: range, list_name: str) -> Mention | N
         if is_attached:
             return hedge
     return None
+
+
+def _is_action(passage: Passage, hedge: Mention) -> bool:
+    """Tell the verb in "Planned five campaigns" from the hedge in "a planned merger"."""
+    is_first_word = not passage.get_content_before(hedge.start, 1)
+    return (
+        hedge.source == "hedge"
+        and passage.tokens[hedge.start].is_verb_form
+        and hedge.end - hedge.start == 1
+        and passage.get_word(hedge.end) != "to"
+        and is_first_word
+        and (hedge.start == 0 or passage.get_word(hedge.start - 1) not in ("a", "an", "the"))
+    )
 
 
 def _find_new_delivery(context: CheckContext, index: int) -> Mention | None:
@@ -129,12 +143,13 @@ def _find_new_delivery(context: CheckContext, index: int) -> Mention | None:
 def _check_hedged_words(context: CheckContext) -> Iterator[Finding]:
     """Flag "a merger" for "a proposed merger", and "implemented" for "recommended"."""
     line, evidence = context.line, context.evidence
-    if line.get_mentions("hedge"):
-        return
+    is_line_hedged = bool(line.get_mentions("hedge"))
     line_stems = {line.tokens[index].stem: index for index in context.claim_indexes}
+    line_meanings = line.get_meanings(context.claim_indexes)
     for hedge in evidence.get_mentions("hedge", "soft_hedge"):
         hedge_meanings = evidence.get_meanings([hedge.start])
-        if not hedge_meanings.isdisjoint(line.get_meanings(context.claim_indexes)):
+        is_adjective = hedge.source == "hedge" and not _is_action(evidence, hedge)
+        if (is_adjective and is_line_hedged) or not hedge_meanings.isdisjoint(line_meanings):
             continue
         for fact_index in evidence.get_content_after(hedge.end - 1, 2):
             index = line_stems.get(evidence.tokens[fact_index].stem)
@@ -143,7 +158,7 @@ def _check_hedged_words(context: CheckContext) -> Iterator[Finding]:
             delivery = _find_new_delivery(
                 context, index + 1 if index + 1 in line.get_clause(index) else index
             )
-            if delivery or (hedge.source == "hedge" and fact_index == hedge.end):
+            if delivery or (is_adjective and fact_index == hedge.end):
                 yield context.build_finding(
                     "qualifier",
                     min(delivery.start, index) if delivery else index,
@@ -152,3 +167,21 @@ def _check_hedged_words(context: CheckContext) -> Iterator[Finding]:
                     is_definite=False,
                     fact_text=evidence.get_text(hedge.start, hedge.end),
                 )
+
+
+def _check_victories(context: CheckContext) -> Iterator[Finding]:
+    """Flag "won" for "shortlisted"."""
+    evidence = context.evidence
+    near_misses = evidence.get_mentions("near_miss")
+    if not near_misses or evidence.get_mentions("victory"):
+        return
+    fact_text = evidence.get_text(near_misses[0].start, near_misses[0].end)
+    for victory in context.get_claimed_mentions("victory"):
+        yield context.build_finding(
+            "qualifier",
+            victory.start,
+            victory.end,
+            MORE_THAN_FACT,
+            is_definite=True,
+            fact_text=fact_text,
+        )

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from proofline.analysis.tracing.context import CheckContext
 from proofline.analysis.tracing.measurement import Measurement
 from proofline.analysis.tracing.models import Finding
+from proofline.analysis.tracing.quantity_parser import parse_quantities
 from proofline.analysis.tracing.vocabulary import Mention
 
 _MEETING_DISTANCE = 8
@@ -20,6 +21,8 @@ def check_quantities(context: CheckContext) -> Iterator[Finding]:
 def _is_exempt(context: CheckContext, measurement: Measurement) -> bool:
     quantity, start = measurement.quantity, measurement.indexes.start
     if quantity.is_ambiguous or any(map(quantity.is_stated_by, context.headings.quantities)):
+        return True
+    if context.line.is_listed(measurement.indexes.stop, "rhetorical_noun"):
         return True
     if start in context.claim_indexes:
         # "One year" restates "a year", and "two" restates "both".
@@ -69,15 +72,20 @@ def _find_counterpart(context: CheckContext, measurement: Measurement) -> Measur
 def _check_periods(context: CheckContext) -> Iterator[Finding]:
     fact_periods = context.evidence.get_mentions("periods")
     for mention in context.get_claimed_mentions("periods"):
-        if mention.source in context.evidence.groups or _is_duration(context, mention):
+        if (
+            mention.source in context.evidence.groups
+            or mention.start in context.line.numeric_indexes
+        ):
             continue
-        if fact_periods:
+        if fact_periods and not _is_duration(context, mention):
             fact_text = context.evidence.get_text(fact_periods[0].start, fact_periods[0].end)
             message = "“{text}” changes the period. Your fact says “{fact_text}”."
             yield context.build_finding(
                 "period", mention.start, mention.end, message, is_definite=True, fact_text=fact_text
             )
-        elif mention.end - 1 not in context.stated_indexes:
+        elif mention.end - 1 not in context.stated_indexes and not _is_stated_duration(
+            context, mention
+        ):
             yield context.build_finding("period", mention.start, mention.end, is_definite=False)
 
     for measurement, source in context.get_traced_measurements():
@@ -90,9 +98,18 @@ def _check_periods(context: CheckContext) -> Iterator[Finding]:
 
 
 def _is_duration(context: CheckContext, mention: Mention) -> bool:
-    """Match "within a year" and "a quarter of", which are not rates."""
+    """Match "within a year", which is not a rate."""
     line = context.line
-    return line.get_word(mention.start) in ("a", "an") and (
-        line.get_word(mention.start - 1) in ("in", "within", "for", "over", "under", "to", "than")
-        or mention.start in line.numeric_indexes
+    return line.get_word(mention.start) in ("a", "an") and line.is_listed(
+        mention.start - 1, "duration_cue"
+    )
+
+
+def _is_stated_duration(context: CheckContext, mention: Mention) -> bool:
+    """Match "a year" for a fact that says "12 months"."""
+    durations = parse_quantities(f"1 {context.line.get_word(mention.end - 1)}")
+    return _is_duration(context, mention) and any(
+        duration.is_stated_by(quantity)
+        for duration in durations
+        for quantity in context.evidence.quantities
     )

@@ -1,8 +1,9 @@
 """A larger part in the work than the facts give the candidate."""
 
+from bisect import bisect_right
 from collections.abc import Iterator
 
-from proofline.analysis.tracing.context import CheckContext
+from proofline.analysis.tracing.context import MORE_THAN_FACT, CheckContext
 from proofline.analysis.tracing.models import Finding
 from proofline.analysis.tracing.passage import Passage
 from proofline.analysis.tracing.vocabulary import Mention
@@ -12,7 +13,6 @@ _WEAK_ROLES = (*_PARTIAL_ROLES, "role_collaboration")
 _STRONG_ROLES = ("role_lead", "role_operate")
 _OBJECT_LENGTH = 4
 _ROLE_REACH = 9
-_STRONGER_ROLE = "“{text}” claims more than your fact, which says “{fact_text}”."
 
 
 def check_roles(context: CheckContext) -> Iterator[Finding]:
@@ -47,7 +47,7 @@ def _check_leadership(context: CheckContext) -> Iterator[Finding]:
     line, evidence = context.line, context.evidence
     fact_roles = _get_roles(evidence, *_WEAK_ROLES, *_STRONG_ROLES)
     for mention in _get_roles(line, *_STRONG_ROLES):
-        if mention.start not in context.claim_indexes:
+        if mention.start not in context.claim_indexes or _is_quoted(context, mention.start):
             continue
         objects = line.get_content_after(mention.end - 1, _OBJECT_LENGTH)
         fact_indexes = context.find_evidence_indexes(objects)
@@ -61,11 +61,51 @@ def _check_leadership(context: CheckContext) -> Iterator[Finding]:
             yield _build_finding(
                 context, mention.start, mention.end, weak_roles[0], is_definite=True
             )
-        elif is_lead and not _has_leadership(context, mention, fact_roles):
+        elif _takes_over_audience(context, mention) or (
+            is_lead and not _has_leadership(context, mention, fact_roles)
+        ):
             message = "Your facts don't say you were in charge: “{text}”."
             yield context.build_finding(
                 "role", mention.start, mention.end, message, is_definite=False
             )
+
+
+def _is_quoted(context: CheckContext, verb: int) -> bool:
+    """Whether a fact has the same verb and object as the candidate's own, unshared work."""
+    line, evidence = context.line, context.evidence
+    object_stems = line.get_stems(line.get_content_after(verb, 2))
+    for index in context.find_evidence_indexes([verb]):
+        clause_start = evidence.get_clause(index).start
+        is_shared = any(
+            evidence.is_listed(preceding_index, *_WEAK_ROLES, "team_noun")
+            for preceding_index in range(clause_start - 1, index)
+            if evidence.get_word(preceding_index)
+            and evidence.sentence_numbers[preceding_index] == evidence.sentence_numbers[index]
+        )
+        if not is_shared and object_stems == evidence.get_stems(
+            evidence.get_content_after(index, 2)
+        ):
+            return True
+    return False
+
+
+def _is_in_reach(line: Passage, role: Mention, verb: int) -> bool:
+    clause = line.get_clause(verb)
+    is_relative_clause = line.get_word(clause.start) in ("that", "which")
+    return role.start in clause or (
+        is_relative_clause and line.get_clause(role.start).stop == clause.start
+    )
+
+
+def _takes_over_audience(context: CheckContext, mention: Mention) -> bool:
+    """Match "managed 75 contractors" for "ran talks for 75 contractors"."""
+    return any(
+        measurement.indexes.start == mention.end
+        and not measurement.quantity.units
+        and context.evidence.get_word(source.indexes.start - 1) in ("for", "to", "by", "among")
+        and not context.is_stated(mention)
+        for measurement, source in context.get_traced_measurements()
+    )
 
 
 def _has_leadership(context: CheckContext, mention: Mention, fact_roles: list[Mention]) -> bool:
@@ -84,11 +124,11 @@ def _has_weak_role(line: Passage, index: int) -> bool:
 
 def _find_governing_role(passage: Passage, roles: list[Mention], index: int) -> Mention | None:
     clause_start = passage.get_clause(index).start
-    for role in reversed(roles):
-        if role.start <= index:
-            is_near = role.end > clause_start and index - role.end <= _ROLE_REACH
-            return role if is_near else None
-    return None
+    position = bisect_right(roles, index, key=lambda role: role.start)
+    if position == 0:
+        return None
+    role = roles[position - 1]
+    return role if role.end > clause_start and index - role.end <= _ROLE_REACH else None
 
 
 def _check_dropped_roles(context: CheckContext) -> Iterator[Finding]:
@@ -97,20 +137,19 @@ def _check_dropped_roles(context: CheckContext) -> Iterator[Finding]:
     verbs = [
         index
         for index in map(lambda clause: _find_main_verb(line, clause), line.clauses)
-        if index is not None and index in context.claim_indexes
+        if index is not None and index in context.claim_indexes and not _is_quoted(context, index)
     ]
     weak_line_roles = _get_roles(line, *_WEAK_ROLES)
     fact_roles = _get_roles(evidence, *_PARTIAL_ROLES)
     for role in fact_roles:
-        governed = evidence.get_content_after(role.end - 1, _OBJECT_LENGTH)
+        governed = _find_shared_work(evidence, role)
         if not governed or not _is_own_role(evidence, role):
             continue
-        governed_stems = {evidence.tokens[index].stem for index in governed}
+        governed_stems = evidence.get_stems(governed)
         for verb in verbs:
             # With one shared role in the facts, any weak wording in the line keeps it.
             if any(
-                len(fact_roles) == 1 or weak.start in line.get_clause(verb)
-                for weak in weak_line_roles
+                len(fact_roles) == 1 or _is_in_reach(line, weak, verb) for weak in weak_line_roles
             ):
                 continue
             objects = line.get_content_after(verb, _OBJECT_LENGTH)
@@ -127,16 +166,21 @@ def _check_dropped_roles(context: CheckContext) -> Iterator[Finding]:
                 )
 
 
+def _find_shared_work(evidence: Passage, role: Mention) -> list[int]:
+    """Return the words after the role, or after "that" in "part of a team that moved"."""
+    clause_end = evidence.get_clause(role.start).stop
+    is_team_work = evidence.get_word(clause_end) in ("that", "which") and evidence.is_listed(
+        clause_end - 1, "team_noun"
+    )
+    return evidence.get_content_after(clause_end if is_team_work else role.end - 1, _OBJECT_LENGTH)
+
+
 def _is_own_role(evidence: Passage, role: Mention) -> bool:
     """Tell "helped organize" from "a tool that helped nurses" and "part of the budget"."""
     clause = evidence.get_clause(role.start)
     if evidence.get_word(clause.start) in ("that", "which", "who"):
         return False
-    is_sentence_start = (
-        role.start == 0
-        or evidence.sentence_numbers[role.start] != evidence.sentence_numbers[role.start - 1]
-    )
-    if evidence.get_word(role.start).endswith("ing") and not is_sentence_start:
+    if evidence.get_word(role.start).endswith("ing") and not evidence.opens_sentence(role.start):
         return evidence.get_word(role.start) == "helping"
     return (
         len(evidence.get_content(range(clause.start, role.start))) == 0
@@ -149,11 +193,13 @@ def _is_unshared_verb(context: CheckContext, verb: int, role: Mention) -> bool:
     """Whether the facts use the verb, or a synonym, for work outside the shared role."""
     evidence = context.evidence
     role_clause = evidence.get_clause(role.start)
+    shared_work = _find_shared_work(evidence, role)
     own_verbs = [
         index
         for clause in evidence.clauses
         if (index := _find_main_verb(evidence, clause)) is not None
         and (clause != role_clause or index < role.start)
+        and index not in shared_work
     ]
     return not evidence.get_meanings(own_verbs).isdisjoint(context.line.get_meanings([verb]))
 
@@ -181,5 +227,5 @@ def _build_finding(
     )
     fact_text = evidence.get_text(role.start, fact_end)
     return context.build_finding(
-        "role", start, end, _STRONGER_ROLE, is_definite=is_definite, fact_text=fact_text
+        "role", start, end, MORE_THAN_FACT, is_definite=is_definite, fact_text=fact_text
     )

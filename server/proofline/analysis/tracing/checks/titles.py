@@ -15,7 +15,7 @@ def check_titles(context: CheckContext) -> Iterator[Finding]:
     titles = [Passage(fact.title) for fact in context.facts if fact.title]
     for indexes in _find_claimed_titles(context):
         if _is_in_fact_text(context, indexes) or any(
-            _is_same_title(context.line, indexes, title) for title in titles
+            _is_same_title(context, indexes, title) for title in titles
         ):
             continue
         held_titles = " and ".join(dict.fromkeys(title.original_text for title in titles))
@@ -37,6 +37,8 @@ def _find_claimed_titles(context: CheckContext) -> Iterator[range]:
         if noun.end in clause and line.is_listed(noun.end, "title_noun"):
             continue
         is_capitalized = line.tokens[noun.start].is_capitalized
+        if line.get_word(noun.start) == "fellow" and not is_capitalized:
+            continue
         start = noun.start
         while (
             start > max(clause.start, noun.start - _MAX_TITLE_LENGTH)
@@ -54,7 +56,9 @@ def _find_claimed_titles(context: CheckContext) -> Iterator[range]:
         end = _find_title_end(line, noun.end) if is_capitalized else noun.end
         is_modifier = end in clause and line.is_content(end) and not line.tokens[end].is_verb_form
         is_named_role = line.get_word(end) in ("role", "position", "job")
-        if is_named_role or (_follows_cue(context, start) and (is_capitalized or not is_modifier)):
+        if is_named_role or (
+            _is_title_position(context, start, end) and (is_capitalized or not is_modifier)
+        ):
             yield range(start, end)
 
 
@@ -72,10 +76,15 @@ def _find_title_end(line: Passage, end: int) -> int:
     return stop if stop > end + 1 else end
 
 
-def _follows_cue(context: CheckContext, start: int) -> bool:
+def _is_title_position(context: CheckContext, start: int, end: int) -> bool:
     line = context.line
     if start == 0:
-        return context.kind is LineKind.resume_summary
+        # A bullet may open with a verb that is also a title: "Lead a team", "Partner with".
+        return (
+            context.kind is LineKind.resume_summary
+            or end == line.get_clause(start).stop
+            or (end > 1 and line.is_listed(start, "title_rank"))
+        )
     cue_index = start - 1
     while cue_index > 0 and (
         line.get_word(cue_index) in _ARTICLES or line.tokens[cue_index].text.endswith("'s")
@@ -91,22 +100,28 @@ def _is_in_fact_text(context: CheckContext, indexes: range) -> bool:
     content = line.get_content(indexes)
     if not context.stated_indexes.issuperset(content):
         return False
-    stems = {line.tokens[index].stem for index in content}
+    stems = line.get_stems(content)
     for clause in evidence.clauses:
-        clause_stems = {evidence.tokens[index].stem for index in clause}
+        clause_stems = evidence.get_stems(clause)
         if stems <= clause_stems and not _drops_limiter(line, indexes, evidence, clause):
             return True
     return False
 
 
-def _is_same_title(line: Passage, indexes: range, title: Passage) -> bool:
-    stated_indexes = find_stated_indexes(line, title)
+def _is_same_title(context: CheckContext, indexes: range, title: Passage) -> bool:
+    line = context.line
+    # The employer's name may describe the title: "Microfinance branch manager", "Head of Acme".
+    employers = Passage("\n".join(fact.employer or "" for fact in context.facts))
+    stated_indexes = find_stated_indexes(line, title) | {
+        index
+        for index in find_stated_indexes(line, employers)
+        if not line.is_listed(index, "title_noun", "title_rank", "skill_label")
+    }
     named_indexes = [
         index
         for index in line.get_content(indexes)
         if line.tokens[index].is_capitalized or not line.is_listed(index, "neutral")
     ]
-    # "Head of Acme" names the employer, which the entity check covers.
     return stated_indexes.issuperset(named_indexes) and not _drops_limiter(
         line, indexes, title, range(len(title.tokens))
     )
