@@ -12,7 +12,7 @@ from proofline.analysis.roles.ranking import Candidate
 from proofline.analysis.roles.skills import find_requested_skills
 from proofline.analysis.roles.titles import Level, Title, parse_title, select_index_term
 from proofline.core.limits import MAX_NAME_CHARACTERS
-from proofline.integrations.hiring_sites import ListedPosting
+from proofline.integrations.hiring_sites import InvalidUrlError, ListedPosting, extract_url
 from proofline.models.searches import IndexedBoard, IndexedPosting, IndexedTerm
 
 # Increase it after a change to `analysis.roles` or the lexicon, to index every posting again.
@@ -23,17 +23,19 @@ MAX_LOCATIONS = 100
 
 def replace_postings(session: Session, *, board_id: int, postings: Iterable[ListedPosting]) -> None:
     """Make the board's indexed postings equal to postings, writing only the differences."""
-    posting_by_hash = {_hash_posting(posting): posting for posting in postings}
+    posting_by_hash = {
+        _hash_posting(posting): posting for posting in postings if _has_web_url(posting)
+    }
     stored_ids = _get_posting_ids(session, board_id)
     if closed_ids := [stored_ids[key] for key in stored_ids.keys() - posting_by_hash.keys()]:
         session.execute(delete(IndexedPosting).where(IndexedPosting.id.in_(closed_ids)))
-    new_rows = [
+    new_rows: list[dict[str, Any]] = [
         {
             "board_id": board_id,
             "content_hash": content_hash,
-            "title": posting.title[:MAX_NAME_CHARACTERS],
+            "title": _truncate_name(posting.title),
             "url": posting.url,
-            "locations": [text[:MAX_NAME_CHARACTERS] for text in posting.locations[:MAX_LOCATIONS]],
+            "locations": [_truncate_name(text) for text in posting.locations[:MAX_LOCATIONS]],
             "skills": find_requested_skills(posting.description_text or ""),
         }
         for content_hash, posting in posting_by_hash.items()
@@ -43,7 +45,7 @@ def replace_postings(session: Session, *, board_id: int, postings: Iterable[List
         return
     session.execute(insert(IndexedPosting), new_rows)
     # MySQL returns no ids from a multi-row insert.
-    ids: dict[Any, int] = _get_posting_ids(session, board_id)
+    ids = _get_posting_ids(session, board_id)
     if term_rows := [
         term_row for row in new_rows for term_row in _build_term_rows(ids[row["content_hash"]], row)
     ]:
@@ -100,6 +102,20 @@ def _contains_item(column: InstrumentedAttribute[str], item: str) -> ColumnEleme
 
 def _join_items(items: Iterable[str]) -> str:
     return f" {' '.join(sorted(items))} "
+
+
+def _truncate_name(text: str) -> str:
+    # Encoding drops lone surrogates, which MySQL refuses.
+    return text.encode(errors="ignore").decode()[:MAX_NAME_CHARACTERS]
+
+
+def _has_web_url(posting: ListedPosting) -> bool:
+    """The app opens this link, and a board's response can hold anything in its place."""
+    try:
+        extract_url(posting.url)
+    except InvalidUrlError:
+        return False
+    return posting.url.startswith(("https://", "http://"))
 
 
 def _hash_posting(posting: ListedPosting) -> str:

@@ -3,19 +3,18 @@ from datetime import datetime
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from proofline.analysis.lexicon import find_skills
 from proofline.analysis.roles.locations import build_target_keys
 from proofline.analysis.roles.ranking import rank_candidates
 from proofline.analysis.roles.reasons import build_reason
+from proofline.analysis.roles.skills import find_shown_skills
 from proofline.core.clock import get_current_time
 from proofline.core.errors import ConflictError, ServiceUnavailableError
 from proofline.integrations.hiring_sites import normalize_posting_url
-from proofline.models.applications import Application
 from proofline.models.base import generate_id
 from proofline.models.facts import Education, Fact, Job
-from proofline.models.postings import Posting
 from proofline.models.queries import lock_user
 from proofline.models.searches import IndexedBoard, SearchRun
+from proofline.postings.service import load_application_ids_by_url
 from proofline.searches.allowance import consume_search, require_allowance
 from proofline.searches.index import find_candidates
 from proofline.searches.schemas import Role, RoleResponse, SearchRequest, SearchResponse
@@ -57,13 +56,7 @@ def find_latest_run(session: Session, *, user_id: str) -> SearchRun | None:
 
 def build_search_response(session: Session, *, run: SearchRun) -> SearchResponse:
     """Applications are looked up on each call, since the user drafts after the search."""
-    rows = session.execute(
-        select(Posting.url, Application.id)
-        .join(Application, Application.posting_id == Posting.id)
-        .where(Application.user_id == run.user_id)
-        .order_by(Application.created_at)
-    )
-    application_id_by_url = {normalize_posting_url(url): row_id for url, row_id in rows if url}
+    application_id_by_url = load_application_ids_by_url(session, user_id=run.user_id)
     return SearchResponse(
         titles=run.titles,
         cities=run.cities,
@@ -136,6 +129,6 @@ def _load_user_skills(session: Session, user_id: str) -> dict[str, str | None]:
     )
     employer_by_skill: dict[str, str | None] = {}
     for text, employer in rows:
-        for skill in find_skills(text):
-            employer_by_skill.setdefault(skill.term, employer or None)
+        for skill in find_shown_skills(text):
+            employer_by_skill.setdefault(skill, employer or None)
     return employer_by_skill

@@ -17,6 +17,7 @@ from proofline.analysis.roles.words import Words, group_phrases, read_data_file,
 _DATA = tomllib.loads(read_data_file("locations.toml"))
 _REMOTE_PHRASES = frozenset(map(split_words, _DATA["remote_phrases"]))
 _FILLER_WORDS = frozenset(map(split_words, _DATA["filler_words"]))
+_CITY_STATES = frozenset(_DATA["city_states"])
 _KNOWN_PHRASES = CITIES_BY_NAME.keys() | AREAS_BY_NAME.keys() | _REMOTE_PHRASES
 
 _LOCATION_SEPARATOR = re.compile(r"[;|•·/\n]| or | and | & ")
@@ -36,7 +37,7 @@ def build_posting_keys(location: Location) -> set[str]:
         if scope:
             keys.add(_build_key("area", scope))
     if location.city and not location.metro:
-        scopes = ("", location.country, f"{location.country} {location.region}")
+        scopes = ("", location.country or "unstated", f"{location.country} {location.region}")
         keys.update(_build_key("city", location.city, scope) for scope in scopes)
     if location.is_remote:
         keys.update(("remote", _build_key("remote", location.country or "unstated")))
@@ -67,6 +68,9 @@ def _build_keys_of_target(target: Location, all_countries: set[str]) -> Iterator
         yield _build_key("metro", target.metro)
     elif target.city:
         yield _build_key("city", target.city, scope)
+        yield _build_key("city", target.city, "unstated")
+        if target.city.casefold() in _CITY_STATES:
+            yield _build_key("area", scope)
     elif not target.is_remote:
         yield _build_key("area", scope)
 

@@ -21,8 +21,8 @@ class Candidate:
 @dataclass(frozen=True)
 class LocationMatch:
     text: str
-    location: Location = Location()
-    target: Location = Location()
+    location: Location
+    target: Location
 
     @property
     def is_nearby(self) -> bool:
@@ -113,7 +113,7 @@ def _match_location(
     texts: Sequence[str], location_targets: Mapping[str, Location]
 ) -> LocationMatch | None:
     if not location_targets:
-        return LocationMatch(texts[0] if texts else "")
+        return LocationMatch(texts[0] if texts else "", Location(), Location())
     matches = [
         LocationMatch(text, location, location_targets[key])
         for text in texts

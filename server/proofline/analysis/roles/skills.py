@@ -1,4 +1,5 @@
 from proofline.analysis.lexicon import SkillKind, find_skills
+from proofline.analysis.postings.coverage import Evidence
 from proofline.analysis.postings.requirements import extract_requirements
 
 # A credential is left out: "asks for MBA" tells an MBA student nothing.
@@ -14,3 +15,12 @@ def find_requested_skills(description_text: str) -> list[str]:
     ]
     terms = (match.term for kind in _KINDS for match in matches if match.kind == kind)
     return list(dict.fromkeys(terms))
+
+
+def find_shown_skills(fact_text: str) -> list[str]:
+    """Return the lexicon terms that a fact names and does not deny."""
+    terms = [match.term for match in find_skills(fact_text)]
+    if not terms:
+        return []
+    evidence = Evidence([fact_text])
+    return [term for term in terms if evidence.shows_subject((term,))]
