@@ -5,6 +5,7 @@ import {createHttpClient} from './createHttpClient';
 import {createCreditCalls} from './credits';
 import {createDocumentCalls} from './documents';
 import {createDraftCalls} from './drafts';
+import {openDraftSocket} from './draftSocket';
 import {createFactCalls} from './facts';
 import {createPostingCalls} from './postings';
 import {createSearchCalls} from './searches';
@@ -36,6 +37,7 @@ export function createApi({baseUrl, adapter}) {
     setUnauthorizedHandler(handler) {
       unauthorizedHandler = handler;
     },
+    subscribeToDraft: options => openDraftSocket({baseUrl, token, ...options}),
     ...createAccountCalls(http),
     ...createApplicationCalls(http),
     ...createAuthCalls(http),

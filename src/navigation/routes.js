@@ -22,6 +22,8 @@ export const ROUTES = {
   Drafting: 'Drafting',
   /** Params: `{draftId}` */
   DraftReview: 'DraftReview',
+  ResumeTab: 'ResumeTab',
+  LetterTab: 'LetterTab',
   /** Params: `{applicationId}` */
   ApplicationDetail: 'ApplicationDetail',
   /** Params: `{applicationId, draftId, document}` */

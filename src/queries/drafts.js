@@ -1,6 +1,8 @@
 import {queryOptions, useQuery} from '@tanstack/react-query';
 import {useServices} from '../services/ServicesContext';
 
+const EDITABLE_STALE_TIME_MS = 30000;
+
 export const draftsQueryKey = ['drafts'];
 
 export const getDraftQueryKey = draftId => [...draftsQueryKey, draftId];
@@ -10,6 +12,8 @@ export function createDraftQueryOptions(api, draftId) {
     queryKey: getDraftQueryKey(draftId),
     queryFn: () => api.getDraft({draftId}),
     enabled: Boolean(draftId),
+    // A draft that is running or being revised changes on the server.
+    staleTime: ({state}) => (state.data?.isEditable ? EDITABLE_STALE_TIME_MS : 0),
   });
 }
 
