@@ -62,7 +62,7 @@ def insert_entries_by_date(saved_entries: Sequence[Entry], new_entries: Sequence
 
 
 def _is_newer(entry: Entry, other: Entry) -> bool:
-    if isinstance(entry, Job) and entry.kind != other.kind:
+    if isinstance(entry, Job) and isinstance(other, Job) and entry.kind != other.kind:
         return False
     date = entry.start_date or entry.end_date
     other_date = other.start_date or other.end_date
