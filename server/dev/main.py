@@ -20,7 +20,7 @@ from dev.fake_model.endpoint import FakeModel, create_model_router
 from dev.inbox import Inbox
 from dev.integrations import create_dev_integrations
 from dev.panel import create_panel_router
-from dev.settings import create_dev_settings, get_api_port
+from dev.settings import create_dev_settings, get_api_port, get_fake_model_url
 from proofline.api import create_app
 from proofline.core.logging import configure_logging
 from proofline.core.settings import Settings
@@ -42,12 +42,14 @@ def prepare_backends(settings: Settings) -> None:
     database.migrate_database(settings.database_url)
 
 
-def use_temporary_storage() -> None:
-    """Point this process and its worker at a new database and Redis key prefix."""
+def isolate_environment() -> None:
+    """Point this process and its worker at a new database, new Redis keys and the fake model."""
     name = f"proofline_test_{uuid.uuid4().hex[:12]}"
     database_url = create_dev_settings().database_url
     os.environ["DATABASE_URL"] = database.replace_database_name(database_url, name)
     os.environ["REDIS_KEY_PREFIX"] = f"{name}:"
+    os.environ["LLM_BASE_URL"] = get_fake_model_url()
+    os.environ["LLM_RESPONSE_FORMAT"] = "json_schema"
 
 
 def delete_storage(settings: Settings) -> None:
@@ -72,7 +74,9 @@ def run_worker() -> Iterator[None]:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument(
-        "--temporary", action="store_true", help="use a new database and drop it on exit"
+        "--temporary",
+        action="store_true",
+        help="for tests: use the fake model and a throwaway database",
     )
     is_temporary = parser.parse_args().temporary
     # uvicorn raises the signal again after its shutdown; exiting by exception runs the cleanup.
@@ -81,7 +85,7 @@ def main() -> None:
     configure_logging()
     logging.getLogger("proofline").setLevel(logging.WARNING)
     if is_temporary:
-        use_temporary_storage()
+        isolate_environment()
 
     inbox = Inbox()
     settings = create_dev_settings(

@@ -15,6 +15,10 @@ def get_api_port() -> int:
     return int(os.environ.get("API_PORT", DEFAULT_API_PORT))
 
 
+def get_fake_model_url() -> str:
+    return f"http://127.0.0.1:{get_api_port()}{FAKE_MODEL_PATH}"
+
+
 def create_dev_settings(**overrides: Any) -> Settings:  # noqa: ANN401
     """Return development defaults, below `.env`, the environment and `overrides`."""
     defaults: dict[str, Any] = {
@@ -25,7 +29,7 @@ def create_dev_settings(**overrides: Any) -> Settings:  # noqa: ANN401
         "smtp_host": "127.0.0.1",
         "smtp_security": "none",
         "mail_sender": "Proofline <codes@proofline.example>",
-        "llm_base_url": f"http://127.0.0.1:{get_api_port()}{FAKE_MODEL_PATH}",
+        "llm_base_url": get_fake_model_url(),
         "llm_model": "local-rules",
         "llm_provider_name": "the development model",
     }

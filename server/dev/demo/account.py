@@ -10,7 +10,6 @@ from sqlalchemy import update
 from dev.fake_model.endpoint import FakeModel
 from proofline.accounts.authentication import issue_token
 from proofline.accounts.service import get_or_create_user
-from proofline.analysis.postings.keywords import extract_keywords
 from proofline.analysis.resumes import parse_resume_text
 from proofline.core.clock import get_current_time
 from proofline.credits.ledger import grant_credits
@@ -26,6 +25,8 @@ from proofline.models.credits import CreditKind
 from proofline.models.drafts import Decision
 from proofline.models.facts import Education, Fact, Job, Profile
 from proofline.models.postings import Posting
+from proofline.postings.reading import fetch_posting
+from proofline.postings.service import save_posting
 from proofline.runtime import Runtime
 
 SAMPLE_RESUME = Path(__file__).with_name("resume.txt").read_text(encoding="utf-8")
@@ -86,18 +87,9 @@ def add_applications(runtime: Runtime, *, user_id: str, count: int) -> None:
     plans = zip(itertools.cycle(urls), itertools.cycle(STAGE_CYCLE))
     for url, (stage, days_since_applied) in itertools.islice(plans, count):
         with runtime.sessions.begin() as session:
-            fetched = sites.read_posting(url)
-            posting = Posting(
-                user_id=user_id,
-                url=url,
-                title=fetched.title,
-                company=fetched.company,
-                location=fetched.location,
-                description=fetched.description_text,
-                keywords=extract_keywords(fetched.description_text),
-            )
-            session.add(posting)
-            session.flush()
+            posting = fetch_posting(sites, user_id=user_id, url=url)
+            assert isinstance(posting, Posting), f"Fictional posting {url} is {posting}"
+            posting = save_posting(session, posting=posting)
             request = DraftRequest(posting_id=posting.id, idempotency_key=generate_id())
             draft = lifecycle.create_draft(
                 session, runtime.settings, user_id=user_id, request=request
