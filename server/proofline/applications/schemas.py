@@ -15,6 +15,7 @@ class ApplicationSummary(ApiModel):
     stage: Stage
     applied_at: date | None
     follow_up_date: date | None
+    has_followed_up: bool
     deadline: date | None
     created_at: datetime
     ready_draft_id: str | None = Field(description="The draft that holds the documents")

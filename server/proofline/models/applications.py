@@ -44,6 +44,7 @@ class Application(OwnedModel):
     revisions_used: Mapped[int] = mapped_column(default=0)
     applied_at: Mapped[date | None]
     follow_up_date: Mapped[date | None]
+    has_followed_up: Mapped[bool] = mapped_column(default=False)
     deadline: Mapped[date | None]
     notes: Mapped[str] = mapped_column(default="")
     created_at: Mapped[CreationTime]
