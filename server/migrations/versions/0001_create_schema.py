@@ -287,6 +287,7 @@ def upgrade() -> None:
         sa.Column("revisions_used", sa.Integer(), nullable=False),
         sa.Column("applied_at", sa.Date(), nullable=True),
         sa.Column("follow_up_date", sa.Date(), nullable=True),
+        sa.Column("has_followed_up", sa.Boolean(), nullable=False),
         sa.Column("deadline", sa.Date(), nullable=True),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
