@@ -42,7 +42,11 @@ _JOINED_EMAIL = re.compile(
     rf"(?<![\w.-])[\w.-]{{1,64}}[_-]at[_-][\w.-]{{1,64}}[_-]dot[_-]{TOP_LEVEL_DOMAIN}",
     re.IGNORECASE,
 )
-_EMAIL_CUE = re.compile(rf"\b{build_alternation('email_cues')}(?: me| us| address)?(?: at| to| on| is| via)?[: -]+$", re.IGNORECASE)
+_EMAIL_CUE = re.compile(
+    rf"\b{build_alternation('email_cues')}(?: me| us| address)?(?: at| to| on| is| via)?[: -]+$",
+    re.IGNORECASE,
+)
+_FIELD_START = re.compile(r"(?:\A|[|•·\n\t]) ?$")
 _ADDRESS_SYNTAX = re.compile(r"\w[._+]\w{2}|[a-z]\d")
 _CUE_DISTANCE = 30
 _PROSE_WORDS = get_words("prose_words")
@@ -68,9 +72,11 @@ def _is_spaced_email(match: re.Match[str]) -> bool:
         return True
     if domain in _NAMES_LIKE_DOMAINS:
         return False
-    start = match.start()
+    preceding_text = match.string[max(match.start() - _CUE_DISTANCE, 0) : match.start()]
+    is_lower_case_field = match["local"].islower() and _FIELD_START.search(preceding_text)
     return bool(
         ("@" in match["at"] and not match["domain"].istitle())
         or _ADDRESS_SYNTAX.search(local_part)
-        or _EMAIL_CUE.search(match.string, max(start - _CUE_DISTANCE, 0), start)
+        or _EMAIL_CUE.search(preceding_text)
+        or is_lower_case_field
     )

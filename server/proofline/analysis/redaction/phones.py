@@ -1,4 +1,4 @@
-"""Phone numbers by shape. Numbering plans are not checked, since a mistyped number is private too."""
+"""Phone numbers by shape, without numbering plans: a mistyped number is private too."""
 
 import re
 from collections.abc import Iterator
@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from proofline.analysis.redaction.vocabulary import build_alternation
 
 _YEAR = r"(?:19|20)\d\d"
-_SEPARATOR = r"(?: ?[-.·•_/] ?| {1,2})"
+_SEPARATOR = r"(?: ?[-—.·•_/] ?| {1,2})"
 _START = r"(?<![\d$€£¥₹])(?<!\d[.,])"
 _END = r"(?![\d%]|[.,]\d{1,3}(?!\d))"
 _EXTENSION = r"(?:[ ,;]{0,2}\(?(?:extension|extn|ext|ramal|poste|x|#)[.:=]? ?\d{1,6}(?!\d))?"
@@ -19,14 +19,19 @@ _NORTH_AMERICAN = (
 )
 _INTERNATIONAL = rf"\(?(?:\+ ?\(?|00 ?)[1-9]{_NEXT_DIGIT}{{7,14}}"
 _TRUNK_PREFIXED = rf"(?<!\d-)(?!\d{{5}}-\d{{4}}(?![ -]?\d))\(?0(?![.,]){_NEXT_DIGIT}{{8,13}}"
-_AREA_CODE = rf"(?:\d{{1,3}} )?\((?!{_YEAR})\d{{2,4}}\){_NEXT_DIGIT}{{7,9}}"
+_AREA_CODE = rf"(?:\d{{1,3}} )?\((?!{_YEAR})(?:0xx)?\d{{2,4}}\){_NEXT_DIGIT}{{7,9}}"
 _INDIAN = r"(?:91[ -])?(?!\d\d000)\d{5}[ -](?!\d\d000)\d{5}"
 _GROUPED_BY_THREE = r"(?<!\d )[679]\d\d(?:[ .-]\d{3}){2}(?![ .-]\d)|[6-9]\d\d(?: \d\d){3}"
 _CHINESE = rf"(?:86[ -])?1\d\d[ .-](?!{_YEAR}.{_YEAR})\d{{4}}[ .-]\d{{4}}"
 _BRAZILIAN = rf"(?:55 )?\d\d[ -](?!{_YEAR}.{_YEAR})(?:9 ?)?\d{{4}}[ -]\d{{4}}"
 _UNSEPARATED = r"\d{10,13}"
+# Amounts are grouped by three and dates start with a year, so this first group is neither.
+_LONG_FIRST_GROUP = (
+    rf"(?<![\w-])(?!{_YEAR}|\d+00\b)\d{{4,6}}(?:(?:[ .-]\d{{3,4}}){{2}}|[ .-]\d{{5,7}}(?<!00))"
+)
+_TWO_GROUPS_OF_FOUR = rf"(?!{_YEAR}|\d\d00)[2-9]\d{{3}} (?!{_YEAR}|\d\d00)\d{{4}}"
 # A range such as 500-1000 or 2019-2021 has round or year-like ends.
-_LOCAL = rf"(?<![\w-])(?!{_YEAR}|\d+00?-\d+00\b)(?:[2-9]\d{{2,3}}|9\d{{4}})-\d{{4}}(?!-)"
+_LOCAL = rf"(?<![\w-])(?!{_YEAR}|\d+0-\d+[05]0\b)(?:[2-9]\d{{2,3}}|9\d{{4}})-\d{{4}}(?!-)"
 _SHAPES = (
     _NORTH_AMERICAN,
     _INTERNATIONAL,
@@ -35,8 +40,10 @@ _SHAPES = (
     _INDIAN,
     _CHINESE,
     _BRAZILIAN,
-_GROUPED_BY_THREE,
-_UNSEPARATED,
+    _GROUPED_BY_THREE,
+    _UNSEPARATED,
+    _LONG_FIRST_GROUP,
+    _TWO_GROUPS_OF_FOUR,
     _LOCAL,
 )
 _PHONE = re.compile(rf"{_START}(?! )(?:{'|'.join(_SHAPES)}){_END}{_EXTENSION}", re.IGNORECASE)
@@ -46,11 +53,14 @@ _PHONE_LABEL = (
     r"|(?<![a-z])[mtpc](?=[:.]))[ .:#)-]{0,4}"
 )
 _LABELLED_PHONE = re.compile(
-    rf"{_PHONE_LABEL}(?P<number>(?!{_YEAR} ?- ?{_YEAR})\(?\d{_NEXT_DIGIT}{{6,12}}{_END}{_EXTENSION})",
+    rf"{_PHONE_LABEL}(?!{_YEAR} ?- ?{_YEAR})"
+    rf"(?P<number>\(?\d{_NEXT_DIGIT}{{6,12}}{_END}{_EXTENSION})",
     re.IGNORECASE,
 )
 _DIGIT_NAME = build_alternation("digit_names")
-_SPELLED_PHONE = re.compile(rf"\b{_DIGIT_NAME}(?:[ ,.-]{{1,3}}{_DIGIT_NAME}){{6,}}\b", re.IGNORECASE)
+_SPELLED_PHONE = re.compile(
+    rf"\b{_DIGIT_NAME}(?:[ ,.-]{{1,3}}{_DIGIT_NAME}){{6,}}\b", re.IGNORECASE
+)
 _DATE = re.compile(rf"\(?\d\d?[./-](?:\d\d?[./-])?{_YEAR}(?!\d)|0\d[./]\d\d ?- ?\d\d[./]\d\d$")
 _ROUND_AMOUNT = re.compile(r"\+?\d{1,3}(?:[ .]\d{3})*[ .]000$|\d+00000$")
 _IDENTIFIER_LABEL = re.compile(

@@ -1,18 +1,20 @@
 from collections.abc import Iterable, Sequence
 
 from proofline.analysis.tracing.checks.attribution import check_attribution
+from proofline.analysis.tracing.checks.bounds import check_bounds
 from proofline.analysis.tracing.checks.dates import check_dates
 from proofline.analysis.tracing.checks.direction import check_direction
 from proofline.analysis.tracing.checks.entities import check_entities
+from proofline.analysis.tracing.checks.hedges import check_hedges
+from proofline.analysis.tracing.checks.leadership import check_leadership
 from proofline.analysis.tracing.checks.measures import check_measures
 from proofline.analysis.tracing.checks.motivation import check_motivation
 from proofline.analysis.tracing.checks.negation import check_negation
 from proofline.analysis.tracing.checks.outcomes import check_outcomes
 from proofline.analysis.tracing.checks.proficiency import check_proficiency
-from proofline.analysis.tracing.checks.qualifiers import check_qualifiers
 from proofline.analysis.tracing.checks.quantities import check_quantities
-from proofline.analysis.tracing.checks.roles import check_roles
 from proofline.analysis.tracing.checks.scope import check_scope
+from proofline.analysis.tracing.checks.shared_work import check_shared_work
 from proofline.analysis.tracing.checks.skills import check_skills
 from proofline.analysis.tracing.checks.statements import check_statements
 from proofline.analysis.tracing.checks.titles import check_titles
@@ -27,11 +29,13 @@ MAX_QUANTITY_COUNT = 40
 _CHECKS = (
     check_quantities,
     check_measures,
-    check_qualifiers,
+    check_bounds,
+    check_hedges,
     check_dates,
     check_titles,
     check_attribution,
-    check_roles,
+    check_leadership,
+    check_shared_work,
     check_scope,
     check_proficiency,
     check_direction,

@@ -44,7 +44,7 @@ class CheckContext:
         self.claim_indexes = (
             all_indexes - self._find_label_indexes()
             if kind.is_resume
-            else find_claim_indexes(self.line, posting, has_facts=bool(facts))
+            else find_claim_indexes(self.line, self.evidence, posting, has_facts=bool(facts))
         )
         self.line_skills = find_skills(self.line.text)
         self.stated_indexes = self._find_slot_indexes() | self._find_skill_alias_indexes()
@@ -129,11 +129,7 @@ class CheckContext:
         return Finding(kind, *self.line.get_offsets(start, end), message, is_definite)
 
     def _find_source(self, measurement: Measurement) -> Measurement | None:
-        sources = [
-            source
-            for source in self.fact_measurements
-            if measurement.quantity.is_stated_by(source.quantity)
-        ]
+        sources = [source for source in self.fact_measurements if measurement.is_stated_by(source)]
         return max(
             sources,
             key=lambda source: (

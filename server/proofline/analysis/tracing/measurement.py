@@ -27,6 +27,12 @@ class Measurement:
     position: str | None
     period: Group | None
 
+    def is_stated_by(self, other: "Measurement") -> bool:
+        # "First-year" states "year 1", but not "1 student".
+        is_count = bool(self.nouns) and not self.quantity.units
+        is_ordinal = "rank" in other.quantity.units
+        return self.quantity.is_stated_by(other.quantity) and not (is_count and is_ordinal)
+
     def get_affinity(self, other: "Measurement") -> float:
         """Return how much the words around the two quantities agree."""
         return sum(
@@ -102,7 +108,7 @@ def _find_period(passage: Passage, indexes: range) -> Group | None:
     for distance in range(1, _PERIOD_DISTANCE + 1):
         for index in (indexes[-1] + distance, indexes.start - distance):
             between = range(min(index, indexes[-1]) + 1, max(index, indexes.start))
-            if index in clause and passage.numeric_indexes.isdisjoint(between):
-                if periods := passage.get_groups(index, "periods"):
-                    return min(periods)
+            is_attached = index in clause and passage.numeric_indexes.isdisjoint(between)
+            if is_attached and (periods := passage.get_groups(index, "periods")):
+                return min(periods)
     return None

@@ -49,6 +49,16 @@ class Passage:
             for index in self.get_indexes(quantity.start, quantity.end)
         }
 
+        self._content_indexes = {
+            index
+            for index, token in enumerate(self.tokens)
+            if not (
+                index in self.numeric_indexes
+                or token.is_slot
+                or "function_word" in self.sources[index]
+            )
+        }
+
         self.clauses: list[range] = []
         self.sentence_numbers: list[int] = []
         self._clause_numbers: list[int] = []
@@ -92,11 +102,7 @@ class Passage:
         }
 
     def is_content(self, index: int) -> bool:
-        return not (
-            index in self.numeric_indexes
-            or self.is_listed(index, "function_word")
-            or self.tokens[index].is_slot
-        )
+        return index in self._content_indexes
 
     def get_content(self, indexes: Iterable[int], limit: int | None = None) -> list[int]:
         return list(islice(filter(self.is_content, indexes), limit))

@@ -26,10 +26,10 @@ def _invert_table(table_name: str) -> dict[str, frozenset[str]]:
 
 def _build_alternation(phrases: Iterable[str]) -> str:
     longest_first = sorted(phrases, key=len, reverse=True)
-    return f"(?:{'|'.join(re.escape(phrase).replace(_ESCAPED_SPACE, '[ -]') for phrase in longest_first)})"
+    patterns = ("[ -]".join(map(re.escape, phrase.split())) for phrase in longest_first)
+    return f"(?:{'|'.join(patterns)})"
 
 
-_ESCAPED_SPACE = re.escape(" ")
 _CARDINALS = _expand_keys("cardinals")
 _MAGNITUDES = _expand_keys("magnitudes")
 _IDIOMS = _expand_keys("idioms")

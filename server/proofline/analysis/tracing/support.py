@@ -18,17 +18,20 @@ def find_stated_indexes(line: Passage, source: Passage) -> set[int]:
             stems |= get_abbreviation_stems(group.row)
     stems.update(_join_words(source, index) for index in range(len(source.tokens)))
 
-    source_initials = {initials for initials, _ in _list_initials(source)}
-    source_acronyms = {_get_acronym(source, index) for index in range(len(source.tokens))}
-    stated: set[int] = set()
-    for index, token in enumerate(line.tokens):
-        if token.stem in stems or _get_acronym(line, index) in source_initials:
-            stated.add(index)
+    stated = {index for index, token in enumerate(line.tokens) if token.stem in stems}
+    for index in range(len(line.tokens)):
         if _join_words(line, index) in source.stems:
             stated.update((index, index + 1))
-    for initials, indexes in _list_initials(line):
-        if initials in source_acronyms:
-            stated.update(indexes)
+
+    if line_acronyms := _find_acronyms(line):
+        source_initials = {initials for initials, _ in _list_initials(source)}
+        stated.update(
+            index for index, letters in line_acronyms.items() if letters in source_initials
+        )
+    if source_acronyms := set(_find_acronyms(source).values()):
+        for initials, indexes in _list_initials(line):
+            if initials in source_acronyms:
+                stated.update(indexes)
     return stated
 
 
@@ -70,10 +73,12 @@ def _join_words(passage: Passage, index: int) -> str:
     return passage.tokens[index].word + passage.tokens[index + 1].stem
 
 
-def _get_acronym(passage: Passage, index: int) -> str | None:
-    token = passage.tokens[index]
-    is_acronym = sum(map(str.isupper, token.text)) >= 2 and len(token.word) <= _MAX_ACRONYM_LENGTH
-    return token.word.replace("&", "") if is_acronym else None
+def _find_acronyms(passage: Passage) -> dict[int, str]:
+    return {
+        index: token.word.replace("&", "")
+        for index, token in enumerate(passage.tokens)
+        if len(token.word) <= _MAX_ACRONYM_LENGTH and sum(map(str.isupper, token.text)) >= 2
+    }
 
 
 def _list_initials(passage: Passage) -> Iterator[tuple[str, range]]:

@@ -65,15 +65,10 @@ def _has_title(context: CheckContext, employer: str) -> bool:
 
 
 def _is_school(context: CheckContext, employer: str) -> bool:
-    """Match a school that the line names as the candidate's status rather than as a place of work."""
-    return any(
-        fact.employer == employer and Passage(fact.title or "").get_mentions("degree")
-        for fact in context.facts
-    ) and any(
-        token.word in ("mba", "student", "candidate", "degree")
-        or context.line.is_listed(index, "degree")
-        for index, token in enumerate(context.line.tokens)
-    )
+    """Match a school that the line names with its degree, as a status rather than a workplace."""
+    titles = (fact.title or "" for fact in context.facts if fact.employer == employer)
+    names_degree = context.line.get_mentions("degree") or "student" in context.line.stems
+    return bool(names_degree) and any(Passage(title).get_mentions("degree") for title in titles)
 
 
 def _find_employer_mentions(context: CheckContext, employers: list[str]) -> dict[int, str]:
@@ -118,7 +113,7 @@ def _find_distinctive_indexes(context: CheckContext, employers: list[str]) -> di
 def _get_credited_employers(
     line: Passage, index: int, employer_by_index: dict[int, str]
 ) -> set[str]:
-    """Return the employers named in the token's clause, or else in the nearest clause that names any."""
+    """Return the employers named in the token's clause, or in the nearest clause with any."""
     clause = line.get_clause(index)
     preceding = [mention for mention in employer_by_index if mention < clause.stop]
     following = [mention for mention in employer_by_index if mention >= clause.stop]

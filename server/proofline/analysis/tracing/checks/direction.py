@@ -31,53 +31,56 @@ def _find_metric(passage: Passage, change: Mention) -> list[int]:
 
 
 def _check_changes(context: CheckContext) -> Iterator[Finding]:
-    line, evidence = context.line, context.evidence
-    fact_metrics = [
-        (change, _find_metric(evidence, change)) for change in evidence.get_mentions(*_DIRECTIONS)
-    ]
-    fact_stems = [(change, evidence.get_stems(metric)) for change, metric in fact_metrics]
+    evidence = context.evidence
+    metric_by_change = {
+        change: _find_metric(evidence, change) for change in evidence.get_mentions(*_DIRECTIONS)
+    }
+    if not metric_by_change:
+        return
     for change in context.get_claimed_mentions(*_DIRECTIONS):
-        metric = _find_metric(line, change)
-        stems = line.get_stems(metric)
-        overlaps = [
-            (len(stems & other_stems), fact_change.source == change.source, fact_change)
-            for fact_change, other_stems in fact_stems
-        ]
-        overlap, is_same_direction, fact_change = max(
-            overlaps, key=lambda item: item[:2], default=(0, True, change)
-        )
-        inverse_groups = {
-            group.get_other_side()
-            for index in metric
-            if index not in context.stated_indexes
-            for group in line.get_groups(index, "inverse_metrics")
-        }
-        inverse_changes = [
-            other
-            for other, other_metric in fact_metrics
-            if any(
-                inverse_groups & evidence.sources[index]
-                and evidence.tokens[index].stem not in stems
-                for index in other_metric
-            )
-        ]
-        if inverse_changes:
-            fact_change = inverse_changes[0]
-            is_reversed = fact_change.source == change.source
+        metric = _find_metric(context.line, change)
+        if fact_change := _find_inverse_change(context, metric, metric_by_change):
+            # "Raised retention" restates "cut churn"; "cut retention" reverses it.
+            is_reversed, is_definite = fact_change.source == change.source, False
         else:
-            is_reversed = not is_same_direction and (
-                overlap > 0 or _shares_quantity(context, change, fact_change)
+            stems = context.line.get_stems(metric)
+            overlap, is_same_direction, fact_change = max(
+                (
+                    len(stems & evidence.get_stems(other_metric)),
+                    other.source == change.source,
+                    other,
+                )
+                for other, other_metric in metric_by_change.items()
             )
+            is_same_subject = overlap > 0 or _shares_quantity(context, change, fact_change)
+            is_reversed = is_same_subject and not is_same_direction
+            is_definite = overlap > 0 and not context.is_stated(change)
         if is_reversed:
-            fact_clause = evidence.get_clause(fact_change.start)
+            fact_end = evidence.get_clause(fact_change.start).stop
             yield context.build_finding(
                 "direction",
                 change.start,
                 change.end,
                 OPPOSITE_OF_FACT,
-                is_definite=overlap > 0 and not context.is_stated(change),
-                fact_text=evidence.get_text(fact_change.start, fact_clause.stop),
+                is_definite=is_definite,
+                fact_text=evidence.get_text(fact_change.start, fact_end),
             )
+
+
+def _find_inverse_change(
+    context: CheckContext, metric: list[int], metric_by_change: dict[Mention, list[int]]
+) -> Mention | None:
+    """Return the fact's change of a metric that falls when the line's metric rises."""
+    inverse_groups = {
+        group.get_other_side()
+        for index in metric
+        if index not in context.stated_indexes
+        for group in context.line.get_groups(index, "inverse_metrics")
+    }
+    for change, fact_metric in metric_by_change.items():
+        if any(inverse_groups & context.evidence.sources[index] for index in fact_metric):
+            return change
+    return None
 
 
 def _shares_quantity(context: CheckContext, change: Mention, fact_change: Mention) -> bool:
@@ -136,15 +139,16 @@ def _list_moves(passage: Passage) -> Iterator[tuple[list[int], list[int]]]:
 
 def _check_moves(context: CheckContext) -> Iterator[Finding]:
     line, evidence = context.line, context.evidence
-    fact_moves = list(_list_moves(evidence))
+    fact_moves = [
+        (origin, destination, evidence.get_stems(origin), evidence.get_stems(destination))
+        for origin, destination in _list_moves(evidence)
+    ]
     for origin, destination in _list_moves(line):
         origin_stems, destination_stems = line.get_stems(origin), line.get_stems(destination)
-        for fact_origin, fact_destination in fact_moves:
-            only_origin = evidence.get_stems(fact_origin) - evidence.get_stems(fact_destination)
-            only_destination = evidence.get_stems(fact_destination) - evidence.get_stems(
-                fact_origin
-            )
-            if origin_stems & only_destination and destination_stems & only_origin:
+        for fact_origin, fact_destination, from_stems, to_stems in fact_moves:
+            if origin_stems & (to_stems - from_stems) and destination_stems & (
+                from_stems - to_stems
+            ):
                 yield context.build_finding(
                     "direction",
                     origin[0],

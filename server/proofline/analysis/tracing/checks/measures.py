@@ -22,8 +22,9 @@ def check_measures(context: CheckContext) -> Iterator[Finding]:
                 yield _build_finding(context, other, other_source, is_definite=True)
         if _has_other_position(measurement, source):
             yield _build_finding(context, measurement, source, is_definite=True)
-        elif _is_misplaced(context, measurement, source) or _is_reused(
-            context, measurement, source
+        elif any(
+            matches(context, measurement, source)
+            for matches in (_is_misplaced, _is_reused, _is_whole_for_part)
         ):
             yield _build_finding(context, measurement, source, is_definite=False)
 

@@ -7,7 +7,8 @@ from proofline.analysis.tracing.models import Finding
 from proofline.analysis.tracing.passage import Passage
 from proofline.analysis.tracing.vocabulary import Mention
 
-_RESULT_VERBS = ("outcome_verb", "direction_up", "direction_down")
+_CHANGE_VERBS = ("improvement", "direction_up", "direction_down")
+_RESULT_VERBS = ("outcome_verb", *_CHANGE_VERBS)
 _OBJECT_LENGTH = 5
 _UNSTATED_RESULT = "Your facts don't state this result: “{text}”."
 
@@ -66,13 +67,11 @@ def _is_first_result(context: CheckContext, verb: Mention, objects: list[int]) -
     """Match a trailing ", improving renewals" when the facts report no change at all."""
     line = context.line
     clause = line.get_clause(verb.start)
-    is_change = line.is_listed(verb.start, "direction_up", "direction_down") or line.tokens[
-        verb.start
-    ].stem in ("improv", "strengthen", "acceler", "enhanc")
+    is_change = line.is_listed(verb.start, *_CHANGE_VERBS)
     return (
         bool(objects)
         and is_change
         and clause.start > 0
         and line.numeric_indexes.isdisjoint(clause)
-        and not context.evidence.get_mentions("direction_up", "direction_down")
+        and not context.evidence.get_mentions(*_CHANGE_VERBS)
     )

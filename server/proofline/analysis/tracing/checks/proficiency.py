@@ -9,7 +9,9 @@ from proofline.analysis.tracing.vocabulary import Mention
 
 _LEVELS = tuple(f"proficiency_{level}" for level in range(1, 6))
 _LIMITED_LEVELS = _LEVELS[:2]
+_UNFINISHED_CREDENTIALS = ("credential_pending", "credential_progress")
 _SUBJECT_LENGTH = 3
+_NOT_HELD = "Your facts don't say you hold this: “{text}”."
 _HIGHER_LEVEL = "“{text}” is a higher level than your fact, which says “{fact_text}”."
 _DROPPED_LEVEL = "“{text}” leaves out “{fact_text}” from your fact."
 
@@ -73,68 +75,53 @@ def _is_plain_word(line: Passage, level: Mention) -> bool:
 
 
 def _check_dropped_levels(context: CheckContext) -> Iterator[Finding]:
-    line, evidence = context.line, context.evidence
-    if line.get_mentions(*_LIMITED_LEVELS):
-        return
+    evidence = context.evidence
     for level in evidence.get_mentions(*_LIMITED_LEVELS):
-        names = [
-            index
-            for index in _find_subjects(evidence, level)
-            if evidence.tokens[index].is_capitalized
-        ]
-        yield from _flag_dropped_word(context, level, names)
+        subjects = _find_subjects(evidence, level)
+        names = [index for index in subjects if evidence.tokens[index].is_capitalized]
+        yield from _flag_unqualified_names(context, level, names, _LEVELS)
 
 
 def _check_credentials(context: CheckContext) -> Iterator[Finding]:
     line, evidence = context.line, context.evidence
     pending = evidence.get_mentions("credential_pending")
-    for held in context.get_claimed_mentions("credential_held"):
-        if held.start in context.supported_indexes and (context.is_stated(held) or not pending):
-            continue
-        if line.get_word(held.start).startswith(("graduate", "mba")) and _has_finished_degree(
-            context
-        ):
-            continue
-        if not line.get_mentions("credential_pending"):
-            message = "Your facts don't say you hold this yet: “{text}”."
+    for mention in pending:
+        clause = evidence.get_content(evidence.get_clause(mention.start))
+        names = [index for index in clause if evidence.tokens[index].text.isupper()]
+        yield from _flag_unqualified_names(context, mention, names, _UNFINISHED_CREDENTIALS)
+
+    if line.get_mentions("credential_pending"):
+        return
+    claims = context.get_claimed_mentions("credential_held")
+    if not any(fact.end_date for fact in context.facts):
+        claims += context.get_claimed_mentions("graduation")
+    for claim in claims:
+        is_paraphrase = claim.start in context.supported_indexes and not pending
+        if not (is_paraphrase or line.tokens[claim.start].stem in evidence.stems):
             yield context.build_finding(
-                "proficiency", held.start, held.end, message, is_definite=bool(pending)
+                "proficiency", claim.start, claim.end, _NOT_HELD, is_definite=bool(pending)
             )
-    if not line.get_mentions("credential_pending") and "pass" not in line.stems:
-        for mention in pending:
-            if evidence.get_word(mention.start) not in (
-                "student",
-                "expected",
-                "scheduled",
-                "eligible",
-                "enrolled",
-            ):
-                clause = evidence.get_clause(mention.start)
-                names = [
-                    index
-                    for index in evidence.get_content(clause)
-                    if evidence.tokens[index].text.isupper()
-                ]
-                yield from _flag_dropped_word(context, mention, names)
 
 
-def _has_finished_degree(context: CheckContext) -> bool:
-    return any(fact.end_date for fact in context.facts)
-
-
-def _flag_dropped_word(
-    context: CheckContext, dropped: Mention, names: list[int]
+def _flag_unqualified_names(
+    context: CheckContext, qualifier: Mention, names: list[int], list_names: tuple[str, ...]
 ) -> Iterator[Finding]:
-    evidence = context.evidence
-    stems = evidence.get_stems(names)
-    for index in sorted(context.claim_indexes):
-        if context.line.tokens[index].stem in stems:
-            fact_text = evidence.get_text(dropped.start, dropped.end)
-            yield context.build_finding(
-                "proficiency",
-                index,
-                index + 1,
-                _DROPPED_LEVEL,
-                is_definite=False,
-                fact_text=fact_text,
+    """Flag each name that the line gives with no word of list_names in or next to its clause."""
+    line, evidence = context.line, context.evidence
+    fact_text = evidence.get_text(qualifier.start, qualifier.end)
+    for stem in sorted(evidence.get_stems(names)):
+        for index in context.claim_indexes.intersection(line.indexes_by_stem.get(stem, ())):
+            clause = line.get_clause(index)
+            is_extended = (
+                clause.stop < len(line.tokens) and line.get_gap(clause.stop).strip() != ","
             )
+            end = line.get_clause(clause.stop).stop if is_extended else clause.stop
+            if not any(line.is_listed(i, *list_names) for i in range(clause.start, end)):
+                yield context.build_finding(
+                    "proficiency",
+                    index,
+                    index + 1,
+                    _DROPPED_LEVEL,
+                    is_definite=False,
+                    fact_text=fact_text,
+                )

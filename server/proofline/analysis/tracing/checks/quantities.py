@@ -26,7 +26,11 @@ def _is_exempt(context: CheckContext, measurement: Measurement) -> bool:
         return True
     if start in context.claim_indexes:
         # "One year" restates "a year", and "two" restates "both".
-        is_one_period = quantity.value == 1 and measurement.indexes[-1] in context.stated_indexes
+        is_one_period = (
+            quantity.is_duration
+            and quantity.value == 1
+            and measurement.indexes[-1] in context.stated_indexes
+        )
         return is_one_period or (measurement.text == "two" and "both" in context.evidence.stems)
 
     nearby_indexes = range(start - _MEETING_DISTANCE, start + _MEETING_DISTANCE)
@@ -89,12 +93,11 @@ def _check_periods(context: CheckContext) -> Iterator[Finding]:
             yield context.build_finding("period", mention.start, mention.end, is_definite=False)
 
     for measurement, source in context.get_traced_measurements():
-        if measurement.period and source.period and measurement.period != source.period:
-            message = "Your fact gives “{text}” for a different period."
-            indexes = measurement.indexes
-            yield context.build_finding(
-                "period", indexes.start, indexes.stop, message, is_definite=False
-            )
+        is_other_period = measurement.period != source.period and source.period is not None
+        if is_other_period and measurement.period in context.evidence.groups:
+            message = f"Your fact gives “{measurement.text}” for a different period."
+            quantity = measurement.quantity
+            yield Finding("period", quantity.start, quantity.end, message, is_definite=False)
 
 
 def _is_duration(context: CheckContext, mention: Mention) -> bool:

@@ -19,7 +19,10 @@ def check_skills(context: CheckContext) -> Iterator[Finding]:
 def _check_skill(context: CheckContext, indexes: range, *, is_named: bool) -> Iterator[Finding]:
     line = context.line
     content = line.get_content(indexes)
-    if not content or indexes.start not in context.claim_indexes:
+    is_claimed = indexes.start in context.claim_indexes or any(
+        cue.start >= indexes.stop for cue in line.get_mentions("back_reference")
+    )
+    if not content or not is_claimed:
         return
     if is_named:
         is_supported = (

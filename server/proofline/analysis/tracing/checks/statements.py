@@ -9,13 +9,19 @@ from proofline.analysis.tracing.passage import Passage
 # A verb often replaces one of the fact's verbs, so it is weaker evidence than a noun.
 _VERB_WEIGHT = 0.5
 _MIN_WEIGHT_IN_NEW_CLAUSE = 1.5
-_MIN_WEIGHT_IN_SUPPORTED_CLAUSE = 2.5
+_MIN_WEIGHT_IN_SUPPORTED_CLAUSE = 2.0
 _MIN_INSERTION_WEIGHT = 1.5
 _UNCITED_CLAIM = "“{text}” is about you, but isn't based on any of your facts."
 
 
 def check_statements(context: CheckContext) -> Iterator[Finding]:
     line = context.line
+    if not context.facts and not any(token.is_slot for token in line.tokens):
+        for cue in context.get_claimed_mentions("back_reference"):
+            yield context.build_finding(
+                "statement", cue.start, cue.end, _UNCITED_CLAIM, is_definite=False
+            )
+
     for clause in line.clauses:
         indexes = [index for index in clause if index in context.claim_indexes]
         novel_indexes = list(filter(context.is_novel, indexes))
@@ -52,7 +58,7 @@ def _get_min_weight(context: CheckContext, indexes: list[int]) -> float:
 
 
 def _omits_nearby_words(context: CheckContext, stated_indexes: set[int]) -> bool:
-    """Whether new words could be a paraphrase: the fact's clauses have words that the line lacks."""
+    """Whether the fact's clauses have words that the line lacks, and so may have paraphrased."""
     line, evidence = context.line, context.evidence
     line_meanings = line.get_meanings(range(len(line.tokens)))
     clauses = {

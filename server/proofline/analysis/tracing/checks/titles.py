@@ -34,32 +34,40 @@ def _find_claimed_titles(context: CheckContext) -> Iterator[range]:
     line = context.line
     for noun in context.get_claimed_mentions("title_noun"):
         clause = line.get_clause(noun.start)
-        if noun.end in clause and line.is_listed(noun.end, "title_noun"):
-            continue
         is_capitalized = line.tokens[noun.start].is_capitalized
-        if line.get_word(noun.start) == "fellow" and not is_capitalized:
+        is_last_noun = noun.end not in clause or not line.is_listed(noun.end, "title_noun")
+        if not is_last_noun or line.tokens[noun.start].text == "fellow":
             continue
-        start = noun.start
-        while (
-            start > max(clause.start, noun.start - _MAX_TITLE_LENGTH)
-            and line.is_content(start - 1)
-            and not line.is_listed(start - 1, "title_cue")
-            and not line.tokens[start - 1].text.endswith("'s")
-            and not line.tokens[start - 1].is_past_form
-            and (
-                line.tokens[start - 1].is_capitalized
-                or not is_capitalized
-                or line.is_listed(start - 1, "title_rank")
-            )
-        ):
-            start -= 1
+        start = _find_title_start(line, noun.start)
         end = _find_title_end(line, noun.end) if is_capitalized else noun.end
         is_modifier = end in clause and line.is_content(end) and not line.tokens[end].is_verb_form
-        is_named_role = line.get_word(end) in ("role", "position", "job")
-        if is_named_role or (
-            _is_title_position(context, start, end) and (is_capitalized or not is_modifier)
-        ):
+        is_held = _is_title_position(context, start, end) and (is_capitalized or not is_modifier)
+        if is_held or line.get_word(end) in ("role", "position", "job"):
             yield range(start, end)
+
+
+def _find_title_start(line: Passage, noun_index: int) -> int:
+    """Extend "Manager" to "senior Product Manager"."""
+    needs_capital = line.tokens[noun_index].is_capitalized
+    start = noun_index
+    while start > max(line.get_clause(noun_index).start, noun_index - _MAX_TITLE_LENGTH):
+        index = start - 1
+        token = line.tokens[index]
+        is_boundary = (
+            token.is_past_form
+            or token.text.endswith("'s")
+            or line.is_listed(index, "title_cue", "function_word")
+        )
+        is_other_case = needs_capital and not token.is_capitalized
+        if (
+            is_boundary
+            or index in line.numeric_indexes
+            or token.is_slot
+            or (is_other_case and not line.is_listed(index, "title_rank"))
+        ):
+            break
+        start = index
+    return start
 
 
 def _find_title_end(line: Passage, end: int) -> int:
