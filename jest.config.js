@@ -4,7 +4,8 @@ const createPlatformProject = platform => ({
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.js'],
-  fakeTimers: {enableGlobally: true},
+  // React schedules renders with these; when they are faked, updates after a user event stall.
+  fakeTimers: {enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']},
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/setup.js'],
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|@invertase|@notifee|immer|react-redux))',
