@@ -30,7 +30,7 @@ test('renders the sign-in screen when the keychain holds no token', async () => 
 
   render(<Root />);
 
-  expect(await screen.findByLabelText(/^Email/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Email me a code'})).toBeOnTheScreen();
   expect(getGenericPassword).toHaveBeenCalled();
   expect(appName).toBe('Proofline');
 });

@@ -5,7 +5,7 @@ import {Button, ErrorNotice, Notice, Sheet, Text} from '../../components';
 import {getRemovalCandidates} from '../../documents/content';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useDecideLineMutation} from '../../queries/documents';
+import {useDecideLineMutation} from '../../queries/draftReview';
 import {spacing} from '../../theme';
 
 function FitStatus({fitQuery}) {
@@ -53,7 +53,7 @@ function CandidateList({draft, mutation}) {
           label={action}
           accessibilityLabel={t('overflow.lineAction', {action, text: finalText})}
           disabled={!isOnline}
-          onPress={() => !mutation.isPending && mutation.mutate({lineId, ...nextDecision})}
+          onPress={() => mutation.mutate({lineId, ...nextDecision})}
           style={styles.button}
         />
       </View>
