@@ -51,6 +51,8 @@ export function FactReviewScreen({navigation, route}) {
   );
 }
 
+const isEmptySection = card => card.type === 'additional' && card.facts.length === 0;
+
 function describePosition(t, card, cards) {
   const sameTypeCards = cards.filter(other => other.type === card.type);
   return t([`review.position.${card.type}`, `sections.${card.type}`], {
@@ -157,8 +159,6 @@ function FactReview({factBase, isOnboarded, differences, onBack, onFinish}) {
     </Screen>
   );
 }
-
-const isEmptySection = card => card.type === 'additional' && card.facts.length === 0;
 
 const styles = StyleSheet.create({
   headerButton: {marginRight: -spacing.md},

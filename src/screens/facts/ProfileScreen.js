@@ -64,7 +64,7 @@ function ProfileForm({profile, account, onSaved}) {
       }),
   });
   const {discardSheetProps, allowLeaving} = useUnsavedEditsGuard(form.dirty);
-  const {submit, focusProps} = useSubmitAfterBlur(form);
+  const {submit, blurProps} = useSubmitAfterBlur(form);
 
   const handleSave = () => {
     if (!form.isValid) {
@@ -96,7 +96,7 @@ function ProfileForm({profile, account, onSaved}) {
       <Hint icon="shield-lock-outline">{t('review.hint.profile')}</Hint>
       <SectionLabel>{t('profile.targets')}</SectionLabel>
       <Card>
-        <TargetFields form={form} focusProps={focusProps} />
+        <TargetFields form={form} blurProps={blurProps} />
       </Card>
       <DiscardSheet {...discardSheetProps} />
     </Screen>

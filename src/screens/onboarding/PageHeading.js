@@ -5,16 +5,17 @@ import {spacing} from '../../theme';
 const ONBOARDING_STEP_COUNT = 3;
 
 /** `step` is the 1-based onboarding step; without it the progress bar is omitted. */
-export function PageHeading({step, title, message}) {
+export function PageHeading({step, title, message, isCentered = false}) {
+  const align = isCentered ? 'center' : undefined;
   return (
     <View style={styles.heading}>
       {step ? (
         <StepProgress current={step} total={ONBOARDING_STEP_COUNT} style={styles.progress} />
       ) : null}
-      <Text role="heading" variant="display">
+      <Text role="heading" variant="display" align={align}>
         {title}
       </Text>
-      <Text variant="bodyLarge" color="textSecondary">
+      <Text variant="bodyLarge" color="textSecondary" align={align}>
         {message}
       </Text>
     </View>

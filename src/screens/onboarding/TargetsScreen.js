@@ -39,7 +39,7 @@ function TargetsForm({initialValues}) {
     onSubmit: values => updateAccount.mutate({...values, isOnboarded: true}),
   });
   const {discardSheetProps} = useUnsavedEditsGuard(form.dirty);
-  const {submit, focusProps} = useSubmitAfterBlur(form);
+  const {submit, blurProps} = useSubmitAfterBlur(form);
 
   const footer = (
     <>
@@ -54,7 +54,7 @@ function TargetsForm({initialValues}) {
       contentStyle={styles.content}
       footer={footer}>
       <PageHeading step={3} title={t('targets.title')} message={t('targets.message')} />
-      <TargetFields form={form} focusProps={focusProps} />
+      <TargetFields form={form} blurProps={blurProps} />
       <DiscardSheet {...discardSheetProps} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Divider, Logo, Screen, SectionLabel} from '../../components';
+import {Button, Divider, Illustration, Logo, Screen, SectionLabel} from '../../components';
 import {ROUTES} from '../../navigation/routes';
 import {useFactsQuery} from '../../queries/facts';
 import {useSignOutMutation} from '../../queries/session';
@@ -61,7 +61,10 @@ export function WelcomeScreen({navigation}) {
           onPress={() => navigation.navigate(ROUTES.UploadResume)}
         />
       }>
-      <PageHeading title={t('welcome.title')} message={t('welcome.message')} />
+      <View style={styles.illustration}>
+        <Illustration size={128} />
+      </View>
+      <PageHeading isCentered title={t('welcome.title')} message={t('welcome.message')} />
       {renderRows(FEATURE_ICONS, 'accent')}
       <Divider />
       <SectionLabel>{t('welcome.never')}</SectionLabel>
@@ -72,5 +75,6 @@ export function WelcomeScreen({navigation}) {
 
 const styles = StyleSheet.create({
   logo: {marginLeft: spacing.sm},
-  content: {gap: spacing.lg},
+  illustration: {alignItems: 'center'},
+  content: {gap: spacing.lg, paddingTop: 0},
 });

@@ -1,10 +1,10 @@
-import {StyleSheet, View} from 'react-native';
-import {Switch} from 'react-native-paper';
+import {StyleSheet, Switch, View} from 'react-native';
 import {Text, Touchable} from '../../../components';
-import {sizes, spacing} from '../../../theme';
+import {sizes, spacing, useTheme} from '../../../theme';
 
 /** The whole row is the control, so that the target is larger than the switch. */
 export function SwitchField({label, hint, value, onChange}) {
+  const {colors} = useTheme();
   return (
     <Touchable
       role="switch"
@@ -22,7 +22,11 @@ export function SwitchField({label, hint, value, onChange}) {
         ) : null}
       </View>
       <View aria-hidden style={styles.indicator}>
-        <Switch value={value} />
+        <Switch
+          value={value}
+          thumbColor={colors.onPrimary}
+          trackColor={{true: colors.primary, false: colors.textSecondary}}
+        />
       </View>
     </Touchable>
   );

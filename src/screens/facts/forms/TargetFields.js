@@ -10,11 +10,11 @@ export const getTargetValues = ({school, targetTitles, targetCities}) => ({
   targetCities,
 });
 
-/** `focusProps` comes from useSubmitAfterBlur. */
-export function TargetFields({form, focusProps}) {
+/** `blurProps` comes from useSubmitAfterBlur. */
+export function TargetFields({form, blurProps}) {
   const {t} = useTranslation('facts');
   return (
-    <View style={styles.fields} {...focusProps}>
+    <View style={styles.fields} onBlur={blurProps.onBlur}>
       <FormTextField
         form={form}
         name="school"
@@ -26,6 +26,7 @@ export function TargetFields({form, focusProps}) {
       {['targetTitles', 'targetCities'].map(name => (
         <TagInput
           key={name}
+          ref={blurProps.registerInput(name)}
           label={t(`targets.${name}.label`)}
           placeholder={t(`targets.${name}.placeholder`)}
           suggestions={t(`targets.${name}.suggestions`, {returnObjects: true})}

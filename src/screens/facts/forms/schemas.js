@@ -77,7 +77,9 @@ export const entrySchema = yup.object({
           'order',
           getMessage('dateOrder'),
           (year, {parent}) =>
-            !YEAR_PATTERN.test(year) || !parent.startYear || !isEndBeforeStart(parent),
+            !YEAR_PATTERN.test(year) ||
+            !YEAR_PATTERN.test(parent.startYear) ||
+            !isEndBeforeStart(parent),
         ),
   }),
 });

@@ -1,26 +1,40 @@
-import {useEffect, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
 
 /**
  * A TagInput adds its typed text on blur, and a phone does not blur an input when a button is
- * pressed. `submit` blurs the input inside the view that has `focusProps`, then submits `form`.
+ * pressed. `submit` blurs a focused input that was registered through `blurProps`, then submits.
  */
 export function useSubmitAfterBlur({submitForm}) {
-  const [isFocused, setIsFocused] = useState(false);
-  const [isSubmitRequested, setIsSubmitRequested] = useState(false);
+  const inputsRef = useRef({});
+  const isAwaitingBlurRef = useRef(false);
+  const [submitCount, setSubmitCount] = useState(0);
+  const requestSubmit = () => setSubmitCount(count => count + 1);
 
+  // An effect runs after the form has rendered the added tag.
   useEffect(() => {
-    if (isSubmitRequested && !isFocused) {
-      setIsSubmitRequested(false);
+    if (submitCount > 0) {
       submitForm();
     }
-  }, [isSubmitRequested, isFocused, submitForm]);
+  }, [submitCount, submitForm]);
 
-  return {
-    focusProps: {onFocus: () => setIsFocused(true), onBlur: () => setIsFocused(false)},
-    submit: () => {
-      setIsSubmitRequested(true);
-      Keyboard.dismiss();
-    },
+  const submit = () => {
+    const focusedInput = Object.values(inputsRef.current).find(input => input?.isFocused());
+    isAwaitingBlurRef.current = Boolean(focusedInput);
+    if (focusedInput) {
+      focusedInput.blur();
+    } else {
+      requestSubmit();
+    }
   };
+  const registerInput = name => input => {
+    inputsRef.current[name] = input;
+  };
+  const onBlur = () => {
+    if (isAwaitingBlurRef.current) {
+      isAwaitingBlurRef.current = false;
+      requestSubmit();
+    }
+  };
+
+  return {submit, blurProps: {registerInput, onBlur}};
 }

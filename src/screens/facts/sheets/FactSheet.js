@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {FormTextField, SelectField} from '../../../components';
 import {createRandomId} from '../../../utils/createRandomId';
 import {buildCardUpdate, getCardHeading} from '../cards/cardModel';
@@ -55,6 +56,7 @@ export function FactSheet({card, fact, cards, ...sheetProps}) {
         name="text"
         label={t('fact.text')}
         hint={t('fact.hint')}
+        inputStyle={styles.input}
       />
       {fact ? (
         <SelectField
@@ -73,3 +75,7 @@ export function FactSheet({card, fact, cards, ...sheetProps}) {
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  input: {minHeight: 160},
+});
