@@ -23,6 +23,7 @@ FIELD_LABEL_PATTERN = re.compile(
 )
 # A period after an abbreviation such as 'B.S.', 'Sr.' or 'Inc.' does not end a sentence.
 SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z]{4}|\d{4}|[\w.]{3}\))[.:] (?=[A-Z])")
+SENTENCE_TAIL_PATTERN = re.compile(r"(?:^| )[a-z]{4,}\)?\.$")
 LINK_PATTERN = re.compile(r"(?:https?://|www\.)\S+")
 
 
@@ -46,15 +47,13 @@ def split_blocks(lines: list[Line], score_words: WordScorer) -> list[Block]:
                 block.body.append(line)
             elif block.body and _has_only_details(headers) and _lacks(block, headers[0]):
                 block.headers += headers
-            elif any(_is_statement(item) for item in block.body):
+            elif not block.headers or any(_is_statement(item) for item in block.body):
                 blocks.append(Block(headers))
             else:
-                # Prose between header lines describes the organization.
-                if block.headers:
-                    block.headers[-1].descriptions += [item.flat_text for item in block.body]
-                    block.body = []
+                block.headers[-1].prose += block.body
+                block.body = []
                 block.headers += headers
-    return blocks
+    return [block for block in blocks if block.headers or block.body]
 
 
 def _is_statement(line: Line) -> bool:
@@ -168,6 +167,8 @@ def _is_labelled_header(line: Line, score_words: WordScorer) -> bool:
 
 def _is_prose(text: Line, score_words: WordScorer) -> bool:
     lead = re.split(r"[,;(:]| [-–—] |[–—]", text.text, maxsplit=1)[0]
+    if SENTENCE_TAIL_PATTERN.search(text.text):
+        return True
     word_count = len(text.text.split())
     is_role = score_words(lead) >= CERTAIN_SCORE
     if starts_with_action_verb(lead) and word_count > 4 and not is_role:
@@ -178,4 +179,5 @@ def _is_prose(text: Line, score_words: WordScorer) -> bool:
         # 'Acme (a maker of anvils)' starts with a name; 'Global, fast-growing retailer' does not.
         is_name = lead.isupper() or text.style.is_bold or text.text[len(lead) :][:1] != ","
         return is_sentence_case(text.text) and not is_role and not is_name
-    return not (is_role and len(lead.split()) <= MAX_SENTENCE_CASE_ROLE_WORD_COUNT)
+    is_short = len(lead.split()) <= MAX_SENTENCE_CASE_ROLE_WORD_COUNT
+    return not (is_role and is_short and " and " not in lead)

@@ -19,18 +19,22 @@ EMAIL_PATTERN = re.compile(r"(?<![\w.+'-])\w[\w.+'-]{0,63}@[\w-]+(?:\.[\w-]+)+")
 PHONE_PATTERN = re.compile(
     r"(?<![\w/.])(?:\(\+\d{1,3}\) ?|\+ ?)?\(?\d(?:[ ().–‑‐-]{0,3}\d){7,14}(?![\d/@])"
 )
+POSTAL_CODE_END_PATTERN = re.compile(r"(?<=[A-Z]{2} \d{5}) (?=[\d(+-])")
 YEARS_PATTERN = re.compile(r"(?:\D*(?:\d\d\D)?(?:19|20)\d\d(?:\D\d\d)?){2}")
 MIN_LOCAL_PHONE_DIGIT_COUNT = 9
 LINK_PATTERN = re.compile(
     r"(?<![\w@.-])(?:https?://|www\.|(?:[a-z\d-]+\.)+(?:com|org|net|io|me|dev|ai|co|edu)\b)[^\s|,;]*"
 )
 CELL_SEPARATOR_PATTERN = re.compile(r"\t| ?[|•·●▪■◆♦∙⋄◇❖] ?| [-–—/~] ")
+LABEL = r"e-?mail|phone|mobile|cell|tel(?:ephone)?|mob|linkedin|github|website|homepage|address"
 LABEL_PATTERN = re.compile(
-    r"\(?\b(?:e-?mail|phone|mobile|cell|tel(?:ephone)?|mob|linkedin|github|website|web|address"
-    r"|location|name|home|work)\b(?: ?(?:id|no|number))?(?:\.?:|\)|\.?\s*(?=\t|$))|\b[EMPTC]:|mailto:",
+    rf"\(?\b(?:{LABEL})\b(?: ?(?:id|no|number))?(?:\.?:|\)|\.?\s*(?=\t|$))"
+    r"|\b(?:[EMPTC]|mailto|name|location|web):|\((?:home|work)\)",
     re.IGNORECASE,
 )
-DOCUMENT_TITLE_PATTERN = re.compile(r"(?:r[eé]sum[eé]|curriculum vitae|cv)\b(?: of)?:? ?", re.I)
+DOCUMENT_TITLE_PATTERN = re.compile(
+    r"\b(?:r[eé]sum[eé]|curriculum vitae|cv)(?: of\b|:|(?=\t|$))", re.I
+)
 PRONOUNS_PATTERN = re.compile(r" ?\((?:she|he|they)/[a-z/]+\)", re.IGNORECASE)
 NON_NAME_WORDS = (TITLE_WORDS | SCHOOL_WORDS | DEGREE_WORDS) - {"ma", "ba", "be", "md", "ab", "ms"}
 MAX_NAME_WORD_COUNT = 6
@@ -85,7 +89,7 @@ def _extract_details(line: Line, contact: ParsedContact) -> list[Line]:
     text = EMAIL_PATTERN.sub(take_email, text)
     text = LINK_PATTERN.sub(take_link, text)
     # A postal code directly before a phone number is not part of the number.
-    text = re.sub(r"(?<=[A-Z]{2} \d{5}) (?=[\d(+])", "\t", text)
+    text = POSTAL_CODE_END_PATTERN.sub("\t", text)
     text = PHONE_PATTERN.sub(take_phone, text)
     if len(text) > MAX_CONTACT_LINE_LENGTH or (
         text == line.text and is_sentence_case(text) and len(text) > 60
@@ -97,8 +101,7 @@ def _extract_details(line: Line, contact: ParsedContact) -> list[Line]:
         if max(style.size for style in line.styles[space.end() :]) < 0.7 * line.style.size:
             text = f"{text[: space.start()]}\t{text[space.end() :]}"
             break
-    if document_title := DOCUMENT_TITLE_PATTERN.match(text):
-        text = blank_out(document_title) + text[document_title.end() :]
+    text = DOCUMENT_TITLE_PATTERN.sub(blank_out, text)
     cells = re.finditer(r"[^\t ,;:](?:[^\t]*[^\t ,;(])?", text)
     return [line.slice_text(*cell.span()) for cell in cells if any(map(str.isalnum, cell[0]))]
 
@@ -125,6 +128,7 @@ def _could_be_name(text: str) -> bool:
         1 < len(text) < 60
         and len(text.split()) <= MAX_NAME_WORD_COUNT
         and not re.search(r"[\d@:/&]", text)
+        and text.count(",") < 2
         and not is_location(text)
     )
 

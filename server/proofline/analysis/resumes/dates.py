@@ -25,7 +25,7 @@ DATE = "|".join(
         rf"(?:0[1-9]|1[0-2])-{FULL_YEAR}",
         rf"{MONTH_NUMBER}/\d\d(?![\d/])",
         # '2009-10' alone is a range of years; '2019-06' cannot be, and is a month.
-        rf"{FULL_YEAR}[-/.](?:0[1-9]|1[0-2])(?![\d/])(?:-\d\d(?!\d))?",
+        rf"{FULL_YEAR}(?:[-/.]| / )(?:0[1-9]|1[0-2])(?![\d/])(?:-\d\d(?!\d))?",
         rf"{FULL_YEAR}(?: {MONTH}(?! ?\d))?",
         APOSTROPHE_YEAR,
     ]

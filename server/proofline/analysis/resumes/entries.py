@@ -13,9 +13,11 @@ from proofline.analysis.resumes.roles import (
     split_role_and_organization,
 )
 from proofline.analysis.resumes.vocabulary import (
+    DEPARTMENT_WORDS,
     EMPLOYMENT_TYPES,
     fold_text,
     is_sentence_case,
+    split_words,
 )
 
 
@@ -53,10 +55,13 @@ def build_entries(lines: list[Line], score_words: WordScorer) -> list[Entry]:
     entries: list[Entry] = []
     for block, headers in zip(blocks, scored_blocks, strict=True):
         if entries and _is_subheading(headers, entries[-1], score_words):
-            entries[-1].body += [item.header.line for item in headers] + block.body
+            entries[-1].body += [
+                line for header in block.headers for line in (header.line, *header.prose)
+            ]
+            entries[-1].body += block.body
             continue
         block_entries = _group_headers(headers, is_organization_first)
-        block_entries[-1].body = list(block.body)
+        block_entries[-1].body += block.body
         for entry in block_entries:
             _complete_entry(entry, entries[-1] if entries else None, score_words)
             entries.append(entry)
@@ -178,7 +183,9 @@ def _add_header(entry: Entry, item: ScoredHeader) -> None:
     if header.location and entry.location and header.location != entry.location:
         entry.notes.append(header.location)
     entry.location = entry.location or header.location
-    entry.notes += item.notes
+    # Prose between an entry's header lines describes the organization.
+    entry.notes += [line.flat_text for line in entry.body] + item.notes
+    entry.body = list(header.prose)
 
 
 def _complete_entry(entry: Entry, previous: Entry | None, score_words: WordScorer) -> None:
@@ -215,8 +222,7 @@ def _is_department(entry: Entry, previous: Entry) -> bool:
         and not entry.is_organization_first
         and not entry.location
         and entry.organization is not None
-        and previous.organization is not None
-        and entry.organization.style != previous.organization.style
+        and not DEPARTMENT_WORDS.isdisjoint(split_words(entry.organization.text))
     )
 
 

@@ -38,6 +38,8 @@ class Header:
     dates: DateRange | None = None
     location: str | None = None
     descriptions: list[str] = field(default_factory=list)
+    # The prose between this header and the next one of its block.
+    prose: list[Line] = field(default_factory=list)
 
 
 def split_headers(line: Line, *, follows_dates: bool = False) -> list[Header]:
@@ -71,8 +73,11 @@ def _build_header(line: Line, dates: DateRange | None, follows_dates: bool = Fal
     if dates:
         parts = [line.slice_text(0, dates.start_index), line.slice_text(dates.end_index)]
     cells = [cell for part in parts for cell in _split_cells(part)]
+    is_location_line = follows_dates and all(
+        not cell.style.is_bold and is_location(cell.text) for cell in cells
+    )
     for index, cell in enumerate(cells):
-        is_detail = index > 0 or (len(cells) == 1 and follows_dates and not cell.style.is_bold)
+        is_detail = index > 0 or is_location_line
         if DURATION_PATTERN.fullmatch(cell.text):
             continue
         if _is_location_cell(cell, is_detail=is_detail, has_siblings=len(cells) > 1):

@@ -16,6 +16,9 @@ LIGATURES = {
 }
 SOFT_HYPHEN = "\u00ad"
 WORD_FOR_MAC_HYPHEN_PATTERN = re.compile("-\u00ad?\u2010")
+# Emoji and some scripts need these between their own characters; beside ASCII they are debris.
+JOINERS = "\u200c\u200d"
+STRAY_JOINER_PATTERN = re.compile(rf"(?<![^\0-\x7f])[{JOINERS}]|[{JOINERS}](?![^\0-\x7f])")
 INVISIBLE_CATEGORIES = {"Cc", "Cf", "Cs", "Cn"}
 GLYPH_MARKERS = "•‣⁃∙◦▪▫■□●○◆◇◊❖♦►▸▹▶➢➣➤✓✔✦★⋄⚫⦁⬥⬩➜➔➝➞"
 # These also occur in text, so they are markers only before whitespace.
@@ -80,11 +83,12 @@ def clean_text(text: str) -> str:
     if text.isascii() and text.isprintable():
         return text
     text = WORD_FOR_MAC_HYPHEN_PATTERN.sub("-", unicodedata.normalize("NFC", text))
+    text = STRAY_JOINER_PATTERN.sub("", text)
     return "".join(map(_clean_character, text))
 
 
 def _clean_character(char: str) -> str:
-    if char in ("\t", SOFT_HYPHEN):
+    if char in ("\t", SOFT_HYPHEN, *JOINERS):
         return char
     if char.isspace():
         return " "

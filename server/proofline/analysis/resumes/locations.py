@@ -80,13 +80,14 @@ def find_delimited_location(text: str) -> int | None:
     """Return the index of the separator before a final location: 'Acme, Austin, TX' gives 4."""
     for separator in NAME_SEPARATOR_PATTERN.finditer(text):
         name, tail = text[: separator.start()], text[separator.end() :]
-        if name and is_location(tail) and not _ends_with_undelimited_city(name, tail):
+        is_region_of_city = separator[0] == ", " and _ends_with_undelimited_city(name, tail)
+        if name and is_location(tail) and not is_region_of_city:
             return separator.start()
     return None
 
 
 def _ends_with_undelimited_city(name: str, tail: str) -> bool:
-    if not is_region(tail):
+    if not is_region(tail) or fold_text(tail) in CITY_STATES:
         return False
     is_state_code = len(tail) == 2 and " " in name
     return (
@@ -103,11 +104,7 @@ def find_undelimited_location(text: str) -> int | None:
     """
     name, comma, region = text.rpartition(", ")
     if not comma or not is_region(region):
-        name, _, last_word = text.rpartition(" ")
-        is_city_after_capitals = name.isupper() and last_word.istitle() and is_location(last_word)
-        if not name or fold_text(name) in SCHOOL_WORDS:
-            return None
-        return len(name) if is_city_after_capitals or last_word == "Remote" else None
+        return _find_city_without_region(text)
     if (city_start := _find_known_city_start(name)) is not None:
         return city_start
     words = name.split(" ")
@@ -115,6 +112,16 @@ def find_undelimited_location(text: str) -> int | None:
     if count >= len(words) or words[-count - 1] in FUNCTION_WORDS:
         return None
     return len(" ".join(words[:-count])) if _could_be_city(" ".join(words[-count:])) else None
+
+
+def _find_city_without_region(text: str) -> int | None:
+    """Only a change of case sets it apart: 'ACME London' has one, and 'Acme London' may not."""
+    start = _find_known_city_start(text)
+    if start is None or fold_text(text[:start]) in SCHOOL_WORDS:
+        return None
+    name, city = text[:start], text[start + 1 :]
+    is_set_apart = (name.isupper() and not city.isupper()) or name.endswith((")", "."))
+    return start if is_set_apart or city == "Remote" else None
 
 
 def _find_known_city_start(text: str) -> int | None:

@@ -118,9 +118,16 @@ def split_role_and_organization(
         is_unclear = (
             max(head_score, tail_score) <= 0 or min(head_score, tail_score) >= CERTAIN_SCORE
         )
-        if is_unclear and is_organization_first is None:
+        if text.text[start:end].endswith(" at ") and head_score >= 0:
+            is_unclear, is_role_first = False, True
+        elif is_unclear and is_organization_first is None:
             continue
-        is_role_first = not is_organization_first if is_unclear else head_score > tail_score
+        else:
+            is_role_first = not is_organization_first if is_unclear else head_score > tail_score
+        # In 'Acme, Analyst, Strategy' the role does not start with 'Acme'.
+        is_unclear |= (
+            is_role_first and "," in head.text and score_words(head.text.partition(",")[0]) <= 0
+        )
         role, organization = (head, tail) if is_role_first else (tail, head)
         # The organization is the last phrase after a role, unless an earlier one is certainly it.
         starts_organization = is_role_first and score_words(next_phrase) <= -CERTAIN_SCORE

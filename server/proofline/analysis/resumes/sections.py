@@ -98,7 +98,9 @@ def _join_wrapped_labels(lines: list[Line]) -> list[Line]:
 
 def _get_format(label: Line) -> HeadingFormat:
     size = round(max(style.size for style in label.styles))
-    return HeadingFormat(size, label.style.is_bold, label.text.isupper(), label.text.endswith(":"))
+    return HeadingFormat(
+        size, label.style.is_bold, label.text.partition("(")[0].isupper(), label.text.endswith(":")
+    )
 
 
 def _find_heading_formats(labels: list[Line]) -> set[HeadingFormat]:

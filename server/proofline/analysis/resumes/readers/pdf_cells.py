@@ -22,9 +22,9 @@ BASELINE_TOLERANCE = 0.45
 MAX_LETTER_SPACING = 0.5
 # TeX's older font encoding draws an accent as a separate glyph over the next letter.
 COMBINING_ACCENTS = dict(
-    zip("´`¨˜ˆ¸ˇ˚", "\u0301\u0300\u0308\u0303\u0302\u0327\u030c\u030a", strict=True)
+    zip("´`¨˜ˆ¸ˇ˚˘", "\u0301\u0300\u0308\u0303\u0302\u0327\u030c\u030a\u0306", strict=True)
 )
-ACCENT_PATTERN = re.compile(r"([´¨˜ˆ¸ˇ˚]|(?<=[a-z])`) ?([^\W\d])")
+ACCENT_PATTERN = re.compile(r"([´¨˜ˆ¸ˇ˚˘]|(?<=[a-z])`) ?([^\W\d])")
 
 
 @dataclass

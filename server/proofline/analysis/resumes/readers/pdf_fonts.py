@@ -1,6 +1,8 @@
 """The text, width and style of a PDF font's character codes."""
 
+import contextlib
 import re
+import unicodedata
 from collections.abc import Iterable
 from typing import Any
 
@@ -101,7 +103,21 @@ class PdfFont:
         if ICON_NAME_PATTERN.search(self._name):
             return " "
         is_dingbat = DINGBAT_NAME_PATTERN.search(self._name) and not text.isspace()
-        return "•" if is_dingbat else text
+        if is_dingbat:
+            return "•"
+        return _resolve_glyph_name(text[1:]) if len(text) > 1 and text[0] == "/" else text
+
+
+def _resolve_glyph_name(name: str) -> str:
+    """Return the text of a variant that pypdf leaves as its name, such as 'f_i' or 'two.lnum'."""
+    characters = []
+    for part in name.partition(".")[0].split("_"):
+        if len(part) == 1:
+            characters.append(part)
+        for unicode_name in (f"DIGIT {part}", part):
+            with contextlib.suppress(KeyError):
+                characters.append(unicodedata.lookup(unicode_name))
+    return "".join(characters)
 
 
 def _get_value(dictionary: Any, key: str, default: Any) -> Any:  # noqa: ANN401

@@ -23,6 +23,7 @@ from proofline.analysis.resumes.vocabulary import (
 )
 
 HYPHENS = "-‐‑"
+SPLIT_NUMBER_PATTERN = re.compile(r"\d-\n\d")
 LABEL_PATTERN = re.compile(r"[A-Z][\w &/'’-]{1,30}:(?:\s|$)")
 CONTACT_PATTERN = re.compile(r"\S@\S|https?://|www\.|\.com/|\d{3}[ .-]\d{4}")
 # In points.
@@ -140,6 +141,8 @@ def _could_continue(first: Line, last: Line, row: Line) -> bool:
     if row.is_bullet or row.starts_column or "\t" in row.text:
         return False
     if first.is_bullet:
+        return True
+    if SPLIT_NUMBER_PATTERN.search(f"{last.text[-2:]}\n{row.text[0]}"):
         return True
     has_contact = CONTACT_PATTERN.search(last.text) or CONTACT_PATTERN.search(row.text)
     return not has_contact and not classify_heading(last.text) and not _ends_with_date(last)
