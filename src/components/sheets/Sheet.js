@@ -36,6 +36,10 @@ export function Sheet({visible, onClose, onClosed, hasUnsavedEdits = false, foot
   const isOpenRef = useRef(false);
   const [progress] = useState(() => new Animated.Value(0));
   const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
+  if (isDiscardPromptVisible && visible && !hasUnsavedEdits) {
+    // A save that was in flight has finished, so nothing is left to discard.
+    setIsDiscardPromptVisible(false);
+  }
 
   useEffect(() => {
     if (visible) {

@@ -8,15 +8,16 @@ export function findDifferingRanges(text, otherText) {
     if (part.removed) {
       continue;
     }
-    const end = offset + part.value.length;
+    const start = offset + part.value.length - part.value.trimStart().length;
+    const end = offset + part.value.trimEnd().length;
     const previous = ranges.at(-1);
     const isWord = part.added && /[^\s.,;:]/.test(part.value);
     if (isWord && previous && text.slice(previous.end, offset).trim() === '') {
       previous.end = end;
     } else if (isWord) {
-      ranges.push({start: offset, end});
+      ranges.push({start, end});
     }
-    offset = end;
+    offset += part.value.length;
   }
   return ranges;
 }
