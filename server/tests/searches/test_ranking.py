@@ -50,6 +50,12 @@ def test_shared_skills_break_a_tie():
     assert rank([build_candidate(), with_skill])[0].candidate == with_skill
 
 
+def test_internship_that_asks_for_an_mba_precedes_other_internships():
+    for_mba = build_candidate("Product Intern", skills=["MBA"])
+
+    assert rank([build_candidate("Product Manager Intern"), for_mba])[0].candidate == for_mba
+
+
 def test_only_unrelated_roles_count_as_no_result():
     assert rank_titles(["Product Designer", "Product Security Engineer"]) == []
 

@@ -19,10 +19,10 @@ import {createAnswerSchema} from './createAnswerSchema';
 import {DraftButton} from './DraftButton';
 import {useStartDraft} from './useStartDraft';
 
-export function MotivationStep({posting, queuedUrl}) {
+export function MotivationStep({posting, queuedUrl, notice}) {
   const {t} = useTranslation('postings');
   const update = useUpdatePostingMutation(posting.id);
-  const draft = useStartDraft({posting, queuedUrl});
+  const draft = useStartDraft({posting, queuedUrl, onLeave: () => allowLeaving()});
   const isUnsaved = ({motivation}) => motivation.trim() !== posting.motivation;
   const form = useFormik({
     initialValues: {motivation: posting.motivation},
@@ -31,7 +31,7 @@ export function MotivationStep({posting, queuedUrl}) {
       isUnsaved(values) ? update.mutate(values, {onSuccess: draft.start}) : draft.start(),
   });
   const isPending = update.isPending || draft.isPending;
-  const {discardSheetProps} = useUnsavedEditsGuard(isUnsaved(form.values));
+  const {discardSheetProps, allowLeaving} = useUnsavedEditsGuard(isUnsaved(form.values));
   const prompt = t('motivation.prompt', {company: posting.company});
   useAnnouncement(prompt);
 
@@ -67,6 +67,7 @@ export function MotivationStep({posting, queuedUrl}) {
           readOnly={isPending}
         />
       </Card>
+      {form.dirty ? null : notice}
       <Hint>{t('motivation.hint')}</Hint>
       <ConsentSheet {...draft.consentSheetProps} />
       <DiscardSheet {...discardSheetProps} />

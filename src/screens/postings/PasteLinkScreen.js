@@ -38,15 +38,16 @@ export function PasteLinkScreen({navigation, route}) {
   const [url, setUrl] = useState(initialUrl ?? '');
   // Null while the user gives a link rather than the posting's text.
   const [text, setText] = useState(null);
+  // The link of a failed read stays with the pasted text, so that the application can open it.
+  const [failedUrl, setFailedUrl] = useState(null);
   const [isEditingDetails, setIsEditingDetails] = useState(false);
   const read = useReadPostingMutation();
   const {data: posting} = usePostingQuery(read.data?.posting?.id);
   const draft = useStartDraft({posting, queuedUrl});
   const {discardSheetProps} = useUnsavedEditsGuard(Boolean(text) && !posting);
   const isTextMode = text !== null;
+  const isAwaitingLink = !isTextMode && !read.data && !read.isPending;
   const failedOutcome = read.data && !read.data.posting ? read.data.outcome : null;
-  // The link of a failed read stays with the pasted text, so that the application can open it.
-  const [failedUrl, setFailedUrl] = useState(null);
   const inputError = read.error?.status === INPUT_ERROR_STATUS ? read.error : null;
   const inputErrorMessage = inputError ? getErrorMessage(inputError, 'postings') : undefined;
   const {mutate: readPosting} = read;
@@ -123,7 +124,7 @@ export function PasteLinkScreen({navigation, route}) {
           value={text}
           error={failedOutcome ? t('text.unreadable') : inputErrorMessage}
           onChange={changeInput(setText)}
-          onUseLink={() => changeInput(setText)(null)}
+          onUseLink={fromQueue ? null : () => changeInput(setText)(null)}
         />
       ) : null}
       {isTextMode || fromQueue ? null : (
@@ -134,7 +135,10 @@ export function PasteLinkScreen({navigation, route}) {
           onSubmit={readInput}
         />
       )}
-      <ErrorNotice error={inputError && !fromQueue ? null : read.error} area="postings" />
+      <ErrorNotice
+        error={inputError && (isTextMode || !fromQueue) ? null : read.error}
+        area="postings"
+      />
       {read.isPending ? <SkeletonCards count={1} lineCount={6} /> : null}
       {posting ? (
         <PostingPreview
@@ -149,8 +153,14 @@ export function PasteLinkScreen({navigation, route}) {
       {!isTextMode && failedOutcome ? (
         <ReadFailure outcome={failedOutcome} onPasteText={switchToText} />
       ) : null}
-      {!isTextMode && !read.data && !read.isPending ? (
-        <PasteLinkIntro onPasteText={switchToText} />
+      {isAwaitingLink && !fromQueue ? <PasteLinkIntro onPasteText={switchToText} /> : null}
+      {isAwaitingLink && fromQueue && read.isError ? (
+        <Button
+          variant="outline"
+          label={t('retry')}
+          disabled={!isOnline}
+          onPress={() => readInput()}
+        />
       ) : null}
       {fromQueue && !text && !read.isPending ? (
         <Button variant="text" label={t('removeFromQueue')} onPress={removeFromQueue} />

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {Button, ErrorNotice, FormTextField, Sheet} from '../../components';
 import {useUpdatePostingMutation} from '../../queries/postings';
-
-const MAX_NAME_LENGTH = 200;
+import {MAX_NAME_LENGTH} from '../facts/forms/schemas';
 
 export function PostingDetailsSheet({visible, posting, onClose}) {
   const {t} = useTranslation('postings');

@@ -24,7 +24,9 @@ export function PostingTextField({value, error, onChange, onUseLink}) {
       {value ? null : (
         <ButtonRow>
           <Button variant="tonal" icon="content-paste" label={t('paste')} onPress={pasteText} />
-          <Button variant="neutral" label={t('text.useLink')} onPress={onUseLink} />
+          {onUseLink ? (
+            <Button variant="neutral" label={t('text.useLink')} onPress={onUseLink} />
+          ) : null}
         </ButtonRow>
       )}
     </>

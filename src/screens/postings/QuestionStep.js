@@ -55,6 +55,7 @@ export function QuestionStep({
   total,
   pendingAnswer,
   error,
+  notice,
   onAnswer,
   onSkipRest,
 }) {
@@ -139,6 +140,7 @@ export function QuestionStep({
           onChange={entry => form.setFieldValue('entry', entry)}
         />
       </Card>
+      {hasAnswer ? null : notice}
       <Hint>{t('question.hint')}</Hint>
       {onSkipRest ? <Hint icon="debug-step-over">{t('question.skipHint')}</Hint> : null}
       <OptionSheet

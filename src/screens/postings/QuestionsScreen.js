@@ -1,8 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {QueryState, Screen} from '../../components';
+import {QueryState, Screen, useSnackbar} from '../../components';
 import {useFactsQuery} from '../../queries/facts';
-import {useAnswerQuestionMutation, usePostingQuery} from '../../queries/postings';
+import {
+  useAnswerQuestionMutation,
+  usePostingQuery,
+  useReopenQuestionMutation,
+} from '../../queries/postings';
+import {DeclinedNotice} from './DeclinedNotice';
 import {MotivationStep} from './MotivationStep';
 import {QuestionStep} from './QuestionStep';
 
@@ -13,9 +18,11 @@ export function QuestionsScreen({route}) {
   const {postingId, queuedUrl} = route.params;
   const postingQuery = usePostingQuery(postingId);
   const factsQuery = useFactsQuery();
-  const [answeredCount, setAnsweredCount] = useState(0);
+  const [answers, setAnswers] = useState([]);
   const [hasSkipped, setHasSkipped] = useState(false);
   const answer = useAnswerQuestionMutation(postingId);
+  const reopen = useReopenQuestionMutation(postingId);
+  const {showError} = useSnackbar();
   const posting = postingQuery.data;
 
   if (!posting || !factsQuery.data) {
@@ -26,15 +33,35 @@ export function QuestionsScreen({route}) {
     );
   }
 
+  const lastAnswer = answers[answers.length - 1];
+  const undoLastAnswer = () =>
+    reopen.mutate(lastAnswer.question, {
+      onSuccess: () => setAnswers(saved => saved.filter(other => other !== lastAnswer)),
+      onError: error => showError(error),
+    });
+  const declinedNotice = lastAnswer?.isDeclined ? (
+    <DeclinedNotice
+      subject={lastAnswer.question.subject}
+      isUndoing={reopen.isPending}
+      onUndo={undoLastAnswer}
+    />
+  ) : null;
+
   const [question] = posting.questions;
   if (!question || hasSkipped) {
-    return <MotivationStep posting={posting} queuedUrl={queuedUrl} />;
+    return (
+      <MotivationStep
+        posting={posting}
+        queuedUrl={queuedUrl}
+        notice={hasSkipped ? null : declinedNotice}
+      />
+    );
   }
 
   const saveAnswer = values =>
     answer.mutate(
       {questionId: question.id, ...values},
-      {onSuccess: () => setAnsweredCount(count => count + 1)},
+      {onSuccess: () => setAnswers(saved => [...saved, {question, isDeclined: !values.answer}])},
     );
 
   return (
@@ -43,12 +70,13 @@ export function QuestionsScreen({route}) {
       question={question}
       company={posting.company}
       factBase={factsQuery.data}
-      current={answeredCount + 1}
-      total={answeredCount + posting.questions.length}
+      current={answers.length + 1}
+      total={answers.length + posting.questions.length}
       pendingAnswer={answer.isPending ? answer.variables : null}
       error={answer.error}
+      notice={declinedNotice}
       onAnswer={saveAnswer}
-      onSkipRest={answeredCount >= REQUIRED_ANSWER_COUNT ? () => setHasSkipped(true) : null}
+      onSkipRest={answers.length >= REQUIRED_ANSWER_COUNT ? () => setHasSkipped(true) : null}
     />
   );
 }

@@ -21,9 +21,10 @@ function getNextRoutes({draft, remainingRoles, remainingCredits}) {
 /**
  * Charge for a draft of `posting` and leave the posting's screens. `start` first asks for consent
  * if the account has none; render `<ConsentSheet {...consentSheetProps} />` for that.
- * `queuedUrl` names the queue entry that the posting came from.
+ * `queuedUrl` names the queue entry that the posting came from, and `onLeave` runs just before
+ * the screens are replaced.
  */
-export function useStartDraft({posting, queuedUrl}) {
+export function useStartDraft({posting, queuedUrl, onLeave}) {
   const navigation = useNavigation();
   const {data: account} = useAccountQuery();
   const queue = useDraftQueue();
@@ -39,6 +40,7 @@ export function useStartDraft({posting, queuedUrl}) {
       remainingRoles: queuedUrl ? queue.roles.filter(role => role.url !== queuedUrl) : [],
       remainingCredits: account.credits - 1,
     });
+    onLeave?.();
     navigation.reset({
       index: nextRoutes.length,
       routes: [{...tabsRoute, params: {screen: ROUTES.Tracker}}, ...nextRoutes],

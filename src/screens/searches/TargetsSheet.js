@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button, Sheet, TagInput} from '../../components';
-
-const INPUT_LIMITS = {maxCount: 10, maxLength: 200};
+import {MAX_NAME_LENGTH, MAX_TARGET_COUNT} from '../facts/forms/schemas';
 
 export function TargetsSheet({targets, onChange, ...sheetProps}) {
   const {t} = useTranslation('searches');
@@ -13,7 +12,8 @@ export function TargetsSheet({targets, onChange, ...sheetProps}) {
       {['titles', 'cities'].map(name => (
         <TagInput
           key={name}
-          {...INPUT_LIMITS}
+          maxCount={MAX_TARGET_COUNT}
+          maxLength={MAX_NAME_LENGTH}
           label={t(`targets.${name}.label`)}
           placeholder={t(`targets.${name}.placeholder`)}
           suggestions={t(`targets.${name}.suggestions`, {returnObjects: true})}

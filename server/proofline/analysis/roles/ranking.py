@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from proofline.analysis.roles.gazetteer import Location
 from proofline.analysis.roles.locations import build_posting_keys, parse_locations
+from proofline.analysis.roles.skills import MBA_TERM
 from proofline.analysis.roles.titles import Closeness, Level, Title, compare_titles, parse_title
 
 
@@ -91,7 +92,14 @@ def _match_role(
         level=title.level,
         location=location,
         shared_skills=skills,
-        sort_key=(*title_rank, closeness, -len(skills), location.is_nearby, extra_term_count),
+        sort_key=(
+            *title_rank,
+            MBA_TERM not in candidate.skills,
+            closeness,
+            -len(skills),
+            location.is_nearby,
+            extra_term_count,
+        ),
     )
 
 

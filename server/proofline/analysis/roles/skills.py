@@ -2,8 +2,8 @@ from proofline.analysis.lexicon import SkillKind, find_skills
 from proofline.analysis.postings.coverage import Evidence
 from proofline.analysis.postings.requirements import extract_requirements
 
-# A credential is left out: "asks for MBA" tells an MBA student nothing.
-_KINDS: tuple[SkillKind, ...] = ("tool", "method", "skill")
+MBA_TERM = "MBA"
+_KINDS: tuple[SkillKind, ...] = ("tool", "method", "skill", "credential")
 
 
 def find_requested_skills(description_text: str) -> list[str]:
@@ -18,8 +18,9 @@ def find_requested_skills(description_text: str) -> list[str]:
 
 
 def find_shown_skills(fact_text: str) -> list[str]:
-    """Return the lexicon terms that a fact names and does not deny."""
-    terms = [match.term for match in find_skills(fact_text)]
+    """Return the lexicon terms that a fact names and does not deny, except credentials."""
+    # "Asks for MBA, as in your work at ..." would be no reason, and may not be true.
+    terms = [match.term for match in find_skills(fact_text) if match.kind != "credential"]
     if not terms:
         return []
     evidence = Evidence([fact_text])
