@@ -2,8 +2,7 @@
 
 Each line of data/lexicon/<kind>.txt is `Term | alias | alias`. A spelling that starts with `=`
 must match in case. One that starts with `~` is also an ordinary word: it must match in case and
-may not be the word that opens a sentence or a part of a longer name. One that starts with `!` is
-only a display name and matches nothing.
+may not be the word that opens a sentence or a part of a longer name.
 """
 
 import re
@@ -22,11 +21,14 @@ _TOKEN = re.compile(rf"{_WORD}(?:&{_WORD})*(?:\+\+|#)?|&")
 _PHRASE_SEPARATOR = re.compile(r"[^\S\n]*[-‐‑–/]?[^\S\n]*|[.'’]")
 _ENDS_WITH_SENTENCE_BREAK = re.compile(r"(?:^|[.!?\n•*-])\s*$")
 _ENDS_WITH_SERIES_NAME = re.compile(r"(?:Series|Class|Phase|Plan) $")
+_ENDS_WITH_TOOL_CUE = re.compile(r"\b(?:in|with|using|used|advanced) $", re.IGNORECASE)
 _CONTINUES_AS_LIST = re.compile(r"[^\S\n]*(?:$|[,;/()\n]|\.(?!\w)|(?:and|or|skills|models?|VBA)\b)")
 _CONTINUES_AS_NAME = re.compile(r"-(?!based|driven)\w| (?!Pivot|Macro|Model|Stud)[A-Z][a-z]")
 _CONTEXT_LENGTH = 12
-# Their stems are different words: "digital markets" is not "digital marketing".
-_UNSTEMMED_WORDS = frozenset({"marketing", "accounting", "banking", "engineering", "operations"})
+_INFLECTION = re.compile(r"(?<=...)(?:ing|ed|i?es|is|[esy])$")
+_DOUBLED_LAST_LETTER = re.compile(r"(.)\1$")
+# Their base forms are different words: "digital markets" is not "digital marketing".
+_UNINFLECTED_WORDS = frozenset({"marketing", "accounting", "banking", "engineering", "operations"})
 
 
 @dataclass(frozen=True)
@@ -88,10 +90,8 @@ def get_skill_kind(term: str) -> SkillKind | None:
 
 @lru_cache(maxsize=50_000)
 def stem_word(word: str) -> str:
-    if word in _UNSTEMMED_WORDS:
-        return word
     # A stemmer holds state between calls, so threads cannot share one.
-    return str(snowballstemmer.stemmer("english").stemWord(word.replace("yses", "ysis")))
+    return str(snowballstemmer.stemmer("english").stemWord(word))
 
 
 def _tokenize(text: str) -> list[_Token]:
@@ -105,10 +105,17 @@ def _join_stems(text: str) -> str:
     return f" {' '.join(stem_word(token.text) for token in _tokenize(text))} "
 
 
+def _remove_inflection(word: str) -> str:
+    """A stemmer would also remove derivations, and equate "MS excellence" with "MS Excel"."""
+    if word in _UNINFLECTED_WORDS or len(word) <= 3:
+        return word
+    return _DOUBLED_LAST_LETTER.sub(r"\1", _INFLECTION.sub("", word))
+
+
 def _build_key(words: tuple[str, ...]) -> tuple[str, ...]:
-    """Stem the last word of a phrase. A single word only loses its plural: pricing is not price."""
+    """A phrase may inflect its last word. A single word only has a plural: pricing is not price."""
     if len(words) > 1:
-        return (*words[:-1], stem_word(words[-1]))
+        return (*words[:-1], _remove_inflection(words[-1]))
     return (words[0].removesuffix("s"),) if len(words[0]) > 3 else words
 
 
@@ -138,11 +145,14 @@ def _accepts_context(spelling: _Spelling, text: str, start: int, end: int) -> bo
         # The key drops a plural, but "analytic" and "logistic" are not the plural terms.
         is_plural_word = spelling.text.isalpha() and spelling.text.endswith("s")
         return not is_plural_word or matched_text[-1] in "sS"
-    if matched_text not in (spelling.text, f"{spelling.text}s"):
-        return False
+    has_same_case = matched_text in (spelling.text, f"{spelling.text}s", spelling.text.upper())
     if spelling.marker == "=":
-        return True
+        return has_same_case
     preceding_text = text[max(0, start - _CONTEXT_LENGTH) : start]
+    if not has_same_case:
+        # Answers typed on a phone say "built it in excel".
+        is_introduced = len(matched_text) > 3 and _ENDS_WITH_TOOL_CUE.search(preceding_text)
+        return bool(is_introduced) and matched_text == spelling.text.lower()
     if _ENDS_WITH_SERIES_NAME.search(preceding_text) or _CONTINUES_AS_NAME.match(text, end):
         return False
     opens_sentence = _ENDS_WITH_SENTENCE_BREAK.search(preceding_text)
@@ -155,8 +165,8 @@ def _read_spellings() -> Iterator[_Spelling]:
         for line in filter(None, path.read_text("utf-8").splitlines()):
             entries = line.split(" | ")
             for entry in entries:
-                marker = entry[0] if entry[0] in "=~!" else ""
-                yield _Spelling(entries[0].lstrip("=~!"), kind, marker, entry.removeprefix(marker))
+                marker = entry[0] if entry[0] in "=~" else ""
+                yield _Spelling(entries[0].lstrip("=~"), kind, marker, entry.removeprefix(marker))
 
 
 @cache
@@ -166,8 +176,7 @@ def _load_index() -> _Index:
     kind_by_term: dict[str, SkillKind] = {}
     for spelling in _read_spellings():
         kind_by_term[spelling.term] = spelling.kind
-        if spelling.marker != "!":
-            words = tuple(token.text for token in _tokenize(spelling.text))
-            spellings_by_key.setdefault(_build_key(words), []).append(spelling)
-            prefixes.update(words[:length] for length in range(1, len(words)))
+        words = tuple(token.text for token in _tokenize(spelling.text))
+        spellings_by_key.setdefault(_build_key(words), []).append(spelling)
+        prefixes.update(words[:length] for length in range(1, len(words)))
     return _Index(spellings_by_key, frozenset(prefixes), kind_by_term)

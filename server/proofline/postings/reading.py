@@ -6,7 +6,7 @@ from typing import Literal
 import structlog
 
 from proofline.analysis.postings.company import infer_company
-from proofline.analysis.postings.header import find_location, find_title
+from proofline.analysis.postings.header import find_header_company, find_location, find_title
 from proofline.analysis.postings.keywords import extract_keywords
 from proofline.analysis.postings.requirements import extract_requirements
 from proofline.core.errors import InvalidInputError
@@ -57,7 +57,8 @@ def fetch_posting(hiring_sites: HiringSites, *, user_id: str, url: str) -> Posti
 
 def parse_posting_text(text: str, *, user_id: str, url: str | None) -> Posting | FailureOutcome:
     title = find_title(text)
-    fetched = FetchedPosting(title, infer_company(text), find_location(text, title=title), text)
+    company = find_header_company(text, title=title) or infer_company(text)
+    fetched = FetchedPosting(title, company, find_location(text), text)
     posting = _build_posting(fetched, user_id=user_id, url=url)
     is_posting = posting.requirements or (title and len(text.split()) >= _MIN_PASTED_WORD_COUNT)
     return posting if is_posting else "unreadable"

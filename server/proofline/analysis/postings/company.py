@@ -5,7 +5,7 @@ from collections import Counter
 
 from proofline.analysis.postings.vocabulary import compile_patterns, load_words
 
-_NAME_WORD = r"[A-Z0-9][\w&'’-]{0,30}(?:\.\w{1,4}){0,3}"
+_NAME_WORD = r"(?:(?:[A-Z]\.){2,3} ?)?[A-Z0-9][\w&'’-]{0,30}(?:\.\w{1,4}){0,3}"
 _NAME = rf"(?P<name>{_NAME_WORD}(?: (?:& |of )?{_NAME_WORD}){{0,3}})"
 _LINE_START = r"^(?:# )?"
 _SENTENCE_START = rf"(?:{_LINE_START}|(?<=[.!?] ))"
@@ -17,7 +17,9 @@ _WEIGHTED_STATEMENTS = [
         (rf"{_SENTENCE_START}{_NAME}(?:,? Inc\.?)? is (?:proud to be )?an [Ee]qual", 3),
         (rf"{_SENTENCE_START}(?:Here at|At) {_NAME},", 2),
         (rf"{_LINE_START}{_NAME} [·|] ", 2),
-        (rf"{_SENTENCE_START}{_NAME} is (?:an?|the|hiring|looking|seeking|building) ", 1),
+        (rf"{_SENTENCE_START}{_NAME} is (?:hiring|looking|seeking|on a mission) ", 2),
+        (rf"{_SENTENCE_START}{_NAME} is (?:an?|the|one of|building) ", 1),
+        (rf"{_LINE_START}{_NAME} is (?:an?|the|one of) ", 1),
         (rf"\b(?:[Jj]oin|at) {_NAME}", 1),
     )
 ]
@@ -27,12 +29,15 @@ _IDENTIFIER_AFFIX = re.compile(r"^(?:careers?|jobs)-|(?:-?(?:careers?|jobs|inc|l
 _POSSESSIVE = re.compile(r"['’]s\b.*")
 _NON_ALPHANUMERIC = re.compile(r"[\W_]+")
 _MAX_IDENTIFIER_LENGTH = 63
+_MAX_CANDIDATE_COUNT = 10
 
 
 def infer_company(text: str, *, identifier: str = "") -> str:
     """identifier is a board name or a host. Return "" if neither it nor text names the employer."""
     label = get_domain_label(identifier) if "." in identifier else identifier
     label = _IDENTIFIER_AFFIX.sub("", label.casefold()[:_MAX_IDENTIFIER_LENGTH])
+    # Pasted text can have CRLF line ends and no-break spaces, which the statements do not match.
+    text = "\n".join(" ".join(line.split()) for line in text.splitlines())
     names = _rank_stated_names(text)
     related_names = (name for name in names if _matches_label(name, label))
     return (
@@ -61,7 +66,9 @@ def _rank_stated_names(text: str) -> list[str]:
             name = _POSSESSIVE.sub("", match["name"])
             if name.split()[0].casefold() not in _NON_COMPANY_WORDS and not name[:2].isdigit():
                 scores[name] += weight
-    return [name for name, _ in scores.most_common()]
+    # One weak statement can also name a customer or a street.
+    ranked_scores = scores.most_common(_MAX_CANDIDATE_COUNT)
+    return [name for name, score in ranked_scores if score > 1 or text.count(name) > 1]
 
 
 def _matches_label(name: str, label: str) -> bool:

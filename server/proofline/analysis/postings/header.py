@@ -7,7 +7,7 @@ from proofline.analysis.postings.lines import split_lines
 from proofline.analysis.postings.vocabulary import compile_patterns
 
 _ROLE_NOUN = compile_patterns("header", "role_nouns")
-_CAPITALIZED_WORD = r"[A-Z][\w&/.-]{0,30}"
+_CAPITALIZED_WORD = r"[A-ZÀ-Þ][\w&/.-]{0,30}"
 _TITLE_LABEL = re.compile(r"(?:job title|title|position|role)(?::\s*|$)", re.IGNORECASE)
 _LOCATION_LABEL = re.compile(
     r"(?:(?:job|work|primary|office) )?location(?:s|\(s\))?(?::\s*|$)", re.IGNORECASE
@@ -16,7 +16,11 @@ _STATED_TITLE = re.compile(
     rf"(?:looking for|seeking|hiring|As) an? ((?:{_CAPITALIZED_WORD} ?){{1,6}})"
 )
 _CITY = rf"{_CAPITALIZED_WORD}(?: {_CAPITALIZED_WORD}){{0,2}}"
-_PLACE = re.compile(rf"\b{_CITY}, (?!MBA|VP|AI|HR|IT)[A-Z]{{2}}\b|\bRemote\b")
+_CITY_AND_STATE = rf"{_CITY}, (?!VP|AI|HR|IT)[A-Z]{{2}}\b"
+_REMOTE = r"Remote\b(?:(?: [-–]|,) [\w ,]+| \([\w ,]+\))?"
+_ADDRESS_LINE = rf"^{_CITY}(?:, {_CITY}){{1,2}}(?=$| [·(])"
+_PLACE = re.compile(rf"\b(?:{_CITY_AND_STATE}|{_REMOTE}|{_ADDRESS_LINE})")
+_COMPANY_LINE = re.compile(r"(?!Apply|Save|Share|Full|Part|Hybrid|Remote)[\w&.'’ -]{2,40}")
 _TITLE_SUFFIX = re.compile(r" (?:at|@|[|·]) .*")
 _LEADING_LINE_COUNT = 3
 _HEADER_LINE_COUNT = 25
@@ -35,19 +39,19 @@ def find_title(text: str) -> str:
     candidates = [
         _find_labelled_value([line.text for line in lines], _TITLE_LABEL),
         *(line.text for line in lines[:_LEADING_LINE_COUNT] if line.kind != "item"),
-        *(line.text for line in lines if line.kind == "heading"),
-        *(line.text for line in lines if line.kind == "paragraph"),
+        *(line.text for line in lines if line.kind == "heading" and _is_title_case(line.text)),
+        *(line.text for line in lines if line.kind == "paragraph" and _is_title_case(line.text)),
         *(title.strip(" .") for title in _STATED_TITLE.findall(text)),
     ]
     return _TITLE_SUFFIX.sub("", next(filter(is_job_title, candidates), ""))
 
 
-def find_location(text: str, *, title: str) -> str:
+def find_location(text: str) -> str:
     rows = [line.text for line in split_lines(text)]
     if labelled_value := _find_labelled_value(rows, _LOCATION_LABEL):
         return labelled_value
     header_rows = [row for row in rows[:_HEADER_LINE_COUNT] if len(row) <= _MAX_FIELD_LENGTH]
-    places = (_PLACE.search(row) for row in header_rows if row != title)
+    places = (_PLACE.search(row) for row in header_rows if not is_job_title(row))
     return next((place[0] for place in places if place), "")
 
 
@@ -58,6 +62,20 @@ def find_subtitle(text: str, *, title: str) -> str:
         if line.text == title and following.kind == "paragraph":
             return following.text if len(following.text.split()) <= _MAX_SUBTITLE_WORD_COUNT else ""
     return ""
+
+
+def find_header_company(text: str, *, title: str) -> str:
+    """Job boards print the company next to the title, and the location below both."""
+    rows = [line.text for line in split_lines(text)[:_HEADER_LINE_COUNT]]
+    for first, second, third in zip(rows, rows[1:], rows[2:], strict=False):
+        company = second if first == title else first
+        if title in (first, second) and _PLACE.match(third) and _COMPANY_LINE.fullmatch(company):
+            return company
+    return ""
+
+
+def _is_title_case(text: str) -> bool:
+    return all(not word.islower() for word in text.split() if word.isalpha() and len(word) > 3)
 
 
 def _find_labelled_value(rows: list[str], label: re.Pattern[str]) -> str:

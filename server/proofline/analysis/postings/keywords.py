@@ -9,9 +9,9 @@ from proofline.analysis.lexicon import find_covered_keywords, find_skills, get_s
 from proofline.analysis.postings.requirements import (
     Requirement,
     extract_requirements,
-    is_boilerplate,
 )
 from proofline.analysis.postings.sections import split_sections
+from proofline.analysis.postings.sentences import is_boilerplate
 from proofline.analysis.postings.subjects import find_subjects, is_proper_name, list_content_words
 from proofline.analysis.postings.vocabulary import load_data
 
@@ -49,7 +49,8 @@ def extract_keywords(text: str, *, company: str = "") -> list[str]:
     for candidate in chain(phrases, traits, _rank_recurring_phrases(role_lines)):
         if len(keywords) >= MIN_KEYWORD_COUNT:
             break
-        if not find_covered_keywords("\n".join([company, *keywords]), candidate.split()):
+        is_repeated = find_covered_keywords("\n".join([company, *keywords]), candidate.split())
+        if not is_repeated and not find_skills(candidate):
             keywords.append(candidate[0].upper() + candidate[1:])
     return keywords[:MAX_KEYWORD_COUNT]
 

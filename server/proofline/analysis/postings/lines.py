@@ -5,7 +5,7 @@ import unicodedata
 from dataclasses import dataclass
 from typing import Literal
 
-from proofline.analysis.postings.vocabulary import compile_patterns, load_words
+from proofline.analysis.postings.headings import has_heading_length, is_label, is_unmarked_heading
 
 LineKind = Literal["heading", "item", "paragraph"]
 
@@ -14,14 +14,13 @@ _BULLET = re.compile(rf"(?:(?:{_BULLET_SYMBOL}|[-–—](?!\d)|[-–—*+o>] |\(
 _HEADING_MARKER = re.compile(r"#{1,6} |(?=\*\*[^*]+\*\*:?$)")
 _INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\xad\u200b-\u200f\u2060\ufe0f\ufeff]")
 _INLINE_BULLET = re.compile(r"\s(?=[•●▪] )")
+_INLINE_LIST_START = re.compile(r"(?:^|[:.] )[•●▪] ")
 _INLINE_LABEL = re.compile(r"(?P<label>[^:]{3,50}):\s+(?P<rest>\S.*)")
 _CONTINUATION_END = re.compile(r"(?:,|\b(?:and|or|of|in|with|to|the|an?|for|as|including))$")
-_SENTENCE_BREAK = re.compile(r"(?<=[a-z)]{2}[.!?])\s+(?=[A-Z])")
 _WORD = re.compile(r"[^\W\d_]+")
-_HEADING_START = compile_patterns("headings", "heading_starts")
-_LABEL_WORDS = load_words("headings", "label_words")
-_MAX_HEADING_WORD_COUNT = 9
 _MIN_WRAPPED_LINE_LENGTH = 40
+# Several times the longest real posting. It bounds the work for a page that is not one.
+_MAX_LINE_COUNT = 1000
 
 
 @dataclass(frozen=True)
@@ -32,7 +31,7 @@ class Line:
 
 def split_lines(text: str) -> list[Line]:
     lines: list[Line] = []
-    for row in _join_wrapped_rows(_split_rows(text)):
+    for row in _join_wrapped_rows(_split_rows(text))[:_MAX_LINE_COUNT]:
         lines.extend(line for line in _classify_row(row) if _WORD.search(line.text))
     return [
         Line("heading", line.text) if _introduces_list(line, following) else line
@@ -40,16 +39,12 @@ def split_lines(text: str) -> list[Line]:
     ]
 
 
-def split_sentences(text: str) -> list[str]:
-    return _SENTENCE_BREAK.split(text)
-
-
 def _split_rows(text: str) -> list[str]:
     text = _INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", text))
     return [
         " ".join(part.split())
         for row in text.splitlines()
-        for part in (_INLINE_BULLET.split(row) if row.count("• ") > 1 else [row])
+        for part in (_INLINE_BULLET.split(row) if _INLINE_LIST_START.search(row) else [row])
     ]
 
 
@@ -83,27 +78,13 @@ def _classify_row(row: str) -> list[Line]:
     text = row[heading_marker.end() if heading_marker else 0 :].replace("**", "")
     if bullet := _BULLET.match(text):
         text = text[bullet.end() :]
-        is_label = _has_only_label_words(text) and (heading_marker or text.endswith(":"))
-        return [Line("heading" if is_label else "item", text)]
-    if (inline := _INLINE_LABEL.match(text)) and _has_only_label_words(inline["label"]):
+        is_heading = is_label(text) and (heading_marker or text.endswith(":"))
+        return [Line("heading" if is_heading else "item", text)]
+    if (inline := _INLINE_LABEL.match(text)) and is_label(inline["label"]):
         return [Line("heading", inline["label"]), Line("paragraph", inline["rest"].lstrip("•-* "))]
-    return [Line("heading" if heading_marker or _is_unmarked_heading(text) else "paragraph", text)]
-
-
-def _has_only_label_words(text: str) -> bool:
-    return _LABEL_WORDS.issuperset(_WORD.findall(text.casefold()))
-
-
-def _is_short(text: str) -> bool:
-    return len(text.split()) <= _MAX_HEADING_WORD_COUNT and not text.endswith(".")
-
-
-def _is_unmarked_heading(text: str) -> bool:
-    if text.endswith((":", "...")):
-        return len(split_sentences(text)) == 1
-    return _is_short(text) and bool(_HEADING_START.match(text) or _has_only_label_words(text))
+    return [Line("heading" if heading_marker or is_unmarked_heading(text) else "paragraph", text)]
 
 
 def _introduces_list(line: Line, following: Line | None) -> bool:
     is_before_list = line.kind == "paragraph" and following is not None and following.kind == "item"
-    return is_before_list and (_is_short(line.text) or line.text.endswith(":"))
+    return is_before_list and (has_heading_length(line.text) or line.text.endswith(":"))

@@ -3,21 +3,27 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import groupby
+from typing import Literal
 
-from proofline.analysis.postings.lines import Line, split_sentences
-from proofline.analysis.postings.sections import Section, SectionKind, split_sections
+from proofline.analysis.lexicon import find_skills
+from proofline.analysis.postings.headings import SectionKind
+from proofline.analysis.postings.lines import Line
+from proofline.analysis.postings.sections import Section, split_sections
+from proofline.analysis.postings.sentences import (
+    is_about_employer,
+    is_boilerplate,
+    is_qualification,
+    split_sentences,
+)
 from proofline.analysis.postings.vocabulary import compile_patterns
 
 MAX_REQUIREMENT_COUNT = 60
 MAX_REQUIREMENT_LENGTH = 1000
 
-_QUALIFICATION_START = compile_patterns("qualifications", "qualification_starts")
-_QUALIFICATION_SIGN = compile_patterns("qualifications", "qualification_signs")
 _PREFERRED_SIGN = compile_patterns("qualifications", "preferred_signs")
-_BOILERPLATE = compile_patterns("qualifications", "boilerplate")
-_EMPLOYER_START = compile_patterns("qualifications", "employer_starts")
 _QUALIFICATION_KINDS = ("required", "preferred")
 _MAX_UNMARKED_ITEM_LENGTH = 300
+_MIN_LEAD_IN_WORD_COUNT = 4
 # The share of a list's items that must describe the candidate when no heading says that they do.
 _MIN_SHARE_UNDER_SUBHEADING = 0.3
 _MIN_SHARE_UNDER_UNKNOWN_HEADING = 0.5
@@ -45,17 +51,16 @@ def has_qualifications(text: str) -> bool:
     return len(extract_requirements(text)) > 1
 
 
-def is_boilerplate(text: str) -> bool:
-    return bool(_BOILERPLATE.search(text))
-
-
 def _read_sections(sections: list[Section]) -> Iterator[Requirement]:
     parent_kind: SectionKind = "unknown"
     for section in sections:
-        if section.kind != "unknown":
+        is_lead_in = parent_kind in _QUALIFICATION_KINDS and _states_qualification(section.heading)
+        if section.kind != "unknown" and not is_lead_in:
             parent_kind = section.kind
-        if section.kind in _QUALIFICATION_KINDS:
-            texts = list(_read_qualification_section(section.lines))
+        if is_lead_in:
+            texts = [section.heading.rstrip(":"), *_read_qualification_section(section.lines)]
+        elif section.kind in _QUALIFICATION_KINDS:
+            texts = _read_qualification_section(section.lines)
         elif section.kind == "boilerplate":
             texts = []
         else:
@@ -64,42 +69,73 @@ def _read_sections(sections: list[Section]) -> Iterator[Requirement]:
             yield _build_requirement(text, is_in_preferred_section=parent_kind == "preferred")
 
 
+def _states_qualification(heading: str) -> bool:
+    """A heading such as "5+ years of experience in one of these:" is itself a requirement."""
+    is_specific = any(map(str.isdigit, heading)) or bool(find_skills(heading))
+    return (
+        is_specific
+        and len(heading.split()) >= _MIN_LEAD_IN_WORD_COUNT
+        and is_qualification(heading)
+    )
+
+
 def _get_min_share(section: Section, parent_kind: SectionKind) -> float:
     if section.kind == "duties":
         return _MIN_SHARE_UNDER_DUTIES_HEADING
     if parent_kind in _QUALIFICATION_KINDS:
-        # "Experience with one of these:" is followed by bare names.
-        return 0.0 if _is_qualification(section.heading) else _MIN_SHARE_UNDER_SUBHEADING
+        return _MIN_SHARE_UNDER_SUBHEADING
     return _MIN_SHARE_UNDER_UNKNOWN_HEADING
 
 
-def _read_qualification_section(lines: list[Line]) -> Iterator[str]:
-    """A section has no end marker, so closing text follows its list under the same heading."""
-    has_items = any(line.kind == "item" for line in lines)
+def _read_qualification_section(lines: list[Line]) -> list[str]:
+    """A section has no end marker, so closing text follows its content under the same heading."""
+    if any(line.kind == "item" for line in lines):
+        return list(_read_marked_section(lines))
+    return list(_read_unmarked_section(lines))
+
+
+def _read_marked_section(lines: list[Line]) -> Iterator[str]:
     has_seen_item = False
     for index, line in enumerate(lines):
         if line.kind == "item":
             has_seen_item = True
             yield from _remove_boilerplate(line.text)
-            continue
-        is_closing_text = is_boilerplate(line.text) or _EMPLOYER_START.match(line.text)
-        if not has_items and not is_closing_text and len(line.text) <= _MAX_UNMARKED_ITEM_LENGTH:
-            yield line.text
-            continue
-        sentences = list(_find_qualification_sentences(line.text))
-        yield from sentences
-        if not sentences and (has_seen_item or (index > 0 and not has_items)):
-            yield from _read_lists(lines[index + 1 :], _MIN_SHARE_UNDER_SUBHEADING)
+        elif not has_seen_item or is_qualification(split_sentences(line.text)[0]):
+            yield from _find_qualification_sentences(line.text)
+        else:
+            later_items = [later for later in lines[index:] if later.kind == "item"]
+            yield from _read_lists(later_items, _MIN_SHARE_UNDER_SUBHEADING)
             return
 
 
+def _read_unmarked_section(lines: list[Line]) -> Iterator[str]:
+    """Read prose, or a list that lost its bullets when it was copied from a browser."""
+    for index, line in enumerate(lines):
+        sentences = split_sentences(line.text)
+        is_short = len(line.text) <= _MAX_UNMARKED_ITEM_LENGTH
+        if is_about_employer(line.text) or is_boilerplate(line.text):
+            qualifications = list(_find_qualification_sentences(line.text))
+            yield from qualifications
+            if index > 0 and not qualifications:
+                yield from _read_lists(lines[index + 1 :], _MIN_SHARE_UNDER_UNKNOWN_HEADING)
+                return
+        elif is_short:
+            yield line.text
+        elif index == 0 or any(map(is_qualification, sentences)):
+            yield from (sentence for sentence in sentences if not is_about_employer(sentence))
+
+
 def _read_lists(lines: list[Line], min_share: float) -> Iterator[str]:
-    for is_list, group in groupby(lines, key=_resembles_item):
+    """Yield the items of each list in which at least min_share of them describe the candidate."""
+    for kind, group in groupby(lines, key=_get_item_kind):
         texts = [line.text for line in group]
-        qualification_count = sum(map(_is_qualification, texts))
-        has_enough = qualification_count >= min_share * len(texts)
-        if is_list and has_enough and (qualification_count > 1 or min_share < 0.5):
-            yield from (kept for text in texts for kept in _remove_boilerplate(text))
+        indexes = [index for index, text in enumerate(texts) if is_qualification(text)]
+        min_count = 1 if min_share <= _MIN_SHARE_UNDER_SUBHEADING else 2
+        if kind is None or len(indexes) < max(min_count, min_share * len(texts)):
+            continue
+        if kind == "unmarked":
+            texts = texts[indexes[0] : indexes[-1] + 1]
+        yield from (kept for text in texts for kept in _remove_boilerplate(text))
 
 
 def _read_prose(sections: list[Section]) -> Iterator[Requirement]:
@@ -109,19 +145,15 @@ def _read_prose(sections: list[Section]) -> Iterator[Requirement]:
                 yield _build_requirement(sentence, is_in_preferred_section=False)
 
 
-def _resembles_item(line: Line) -> bool:
-    """Text copied from a browser loses its bullets."""
+def _get_item_kind(line: Line) -> Literal["marked", "unmarked"] | None:
+    if line.kind == "item":
+        return "marked"
     is_short = len(line.text) <= _MAX_UNMARKED_ITEM_LENGTH
-    return line.kind == "item" or (is_short and not _EMPLOYER_START.match(line.text))
-
-
-def _is_qualification(text: str) -> bool:
-    matches = _QUALIFICATION_START.match(text) or _QUALIFICATION_SIGN.search(text)
-    return bool(matches) and not is_boilerplate(text)
+    return "unmarked" if is_short and not is_about_employer(line.text) else None
 
 
 def _find_qualification_sentences(text: str) -> Iterator[str]:
-    return filter(_is_qualification, split_sentences(text))
+    return filter(is_qualification, split_sentences(text))
 
 
 def _remove_boilerplate(text: str) -> Iterator[str]:

@@ -7,7 +7,7 @@ from itertools import pairwise
 from typing import NamedTuple
 
 from proofline.analysis.lexicon import find_skills
-from proofline.analysis.postings.lines import split_sentences
+from proofline.analysis.postings.sentences import split_sentences
 from proofline.analysis.postings.vocabulary import compile_patterns, load_words
 
 # Alternatives: any one of them satisfies the requirement, as in "SQL, Python or R".

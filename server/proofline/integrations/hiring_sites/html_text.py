@@ -2,10 +2,13 @@
 
 import html
 import re
+from itertools import islice
 
 import lxml.html
 from lxml import etree
 from lxml.html import HtmlElement
+
+from proofline.core.limits import MAX_PASTED_CHARACTERS
 
 _HEADING_TAGS = frozenset({"h1", "h2", "h3", "h4", "h5", "h6", "dt", "summary"})
 _EMPHASIS_TAGS = _HEADING_TAGS | {"b", "strong", "u"}
@@ -18,6 +21,7 @@ _BOLD_STYLE = re.compile(r"font-weight:\s*(?:bold|[6-9]00)")
 _BLOCK_MARKUP = re.compile(r"<(?:br|p|li|div|h\d)\b", re.IGNORECASE)
 _ESCAPED_MARKUP = re.compile(r"&(?:amp;)?lt;/?(?:br|p|li|div|h\d|span|strong)\b", re.IGNORECASE)
 _MAX_HEADING_LENGTH = 120
+_MAX_EVENT_COUNT = 50_000
 
 
 def parse_html(markup: str) -> HtmlElement:
@@ -38,9 +42,10 @@ def convert_html_to_text(markup: str | None) -> str:
 
 
 def convert_element_to_text(root: HtmlElement) -> str:
+    """The result has the length limit of pasted text, since the same analysis reads both."""
     writer = _LineWriter()
     walker = etree.iterwalk(root, events=("start", "end"))
-    for event, element in walker:
+    for event, element in islice(walker, _MAX_EVENT_COUNT):
         if event == "end":
             writer.close_element(element)
             if element is not root:
@@ -52,13 +57,14 @@ def convert_element_to_text(root: HtmlElement) -> str:
         else:
             writer.write_text(element.text)
     writer.end_line()
-    return "\n".join(writer.lines)
+    return "\n".join(writer.lines)[:MAX_PASTED_CHARACTERS]
 
 
 def join_sections(*sections: tuple[str, str | None]) -> str:
     """Join (heading, markup) pairs into one text, leaving out empty sections."""
     texts = [(heading, convert_html_to_text(markup)) for heading, markup in sections]
-    return "\n".join(f"# {heading}\n{text}" if heading else text for heading, text in texts if text)
+    blocks = (f"# {heading}\n{text}" if heading else text for heading, text in texts if text)
+    return "\n".join(blocks)[:MAX_PASTED_CHARACTERS]
 
 
 def collapse_whitespace(text: str | None) -> str:

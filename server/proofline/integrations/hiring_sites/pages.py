@@ -1,8 +1,9 @@
-"""Read a posting from a web page: JSON-LD, then microdata, then the visible text."""
+"""Read a posting from a web page: JSON-LD, microdata, embedded state, then the visible text."""
 
 import re
 import tomllib
 from importlib.resources import files
+from itertools import islice
 
 import httpx
 from lxml.html import HtmlElement
@@ -15,6 +16,7 @@ from proofline.analysis.postings.header import (
     is_job_title,
 )
 from proofline.analysis.postings.requirements import has_qualifications
+from proofline.integrations.hiring_sites.embedded_state import read_embedded_state
 from proofline.integrations.hiring_sites.errors import (
     PostingClosedError,
     PostingUnreadableError,
@@ -33,15 +35,18 @@ _RULES = tomllib.loads(files(__package__).joinpath("data/pages.toml").read_text(
 _CLOSED_NOTICE = re.compile("|".join(_RULES["closed_notices"]), re.IGNORECASE)
 _BLOCKED_NOTICE = re.compile("|".join(_RULES["blocked_notices"]), re.IGNORECASE)
 _LOGIN_PATH = re.compile(_RULES["login_path"], re.IGNORECASE)
-_PAGE_FURNITURE = re.compile(_RULES["page_furniture"], re.IGNORECASE)
+_NON_CONTENT_NAME = re.compile(_RULES["non_content_names"], re.IGNORECASE)
 _CONDITION = re.compile(r"\b(?:until|once|if|when|unless|after)\b", re.IGNORECASE)
-_FURNITURE_XPATH = (
-    "//nav | //footer | //button | //select | //dialog | //*[@hidden] | //*[@role='navigation']"
-    " | //*[contains(translate(@style, ' ', ''), 'display:none')]"
+_NON_CONTENT_XPATH = (
+    "//*[self::nav or self::footer or self::button or self::select or self::dialog or @hidden"
+    " or @role='navigation' or contains(translate(@style, ' ', ''), 'display:none')]"
 )
+_LOCATION_ICON_LABEL_XPATH = "//i[.='place' or .='location_on']/following-sibling::*[1]"
+_TITLE_PREFIX = re.compile(r"^(?:Career Opportunities:|Job Application for|Job(?: Title)?:) ")
 _TITLE_SEPARATOR = re.compile(r" [-–—|·:] | at | @ ")
 _CAREERS_WORDS = re.compile(r"\b(?:careers?|jobs?)\b(?: at\b)?", re.IGNORECASE)
 _MAX_NOTICE_LENGTH = 200
+_MAX_HEADING_COUNT = 10
 
 
 def requires_login(url: httpx.URL) -> bool:
@@ -53,23 +58,28 @@ def read_page(response: SiteResponse) -> FetchedPosting:
     if _LOGIN_PATH.search(response.url.path):
         raise SiteBlockedError(f"host={response.url.host} redirected to a login page")
     document = parse_html(response.text)
-    structured = read_json_ld(document) or read_microdata(document)
+    state = read_embedded_state(document)
+    structured = read_json_ld(document) or read_microdata(document) or state
     has_password_field = document.find(".//input[@type='password']") is not None
-    _remove_furniture(document)
+    _remove_non_content(document)
     page_text = convert_element_to_text(document)
-    if _has_closed_notice(page_text) or response.url.params.get("error") == "true":
+    # A client-rendered page carries the closed notice in its template even while the job is open.
+    is_closed = state is None and _has_closed_notice(page_text)
+    if is_closed or response.url.params.get("error") == "true":
         raise PostingClosedError(f"host={response.url.host} shows a closed notice")
 
     visible = _read_visible_posting(document, response.url)
     has_visible_posting = has_qualifications(visible.description_text)
     if structured and structured.description_text:
-        # Some sites publish only a summary as structured data.
-        is_summary = has_visible_posting and not has_qualifications(structured.description_text)
+        text = structured.description_text
         return FetchedPosting(
-            title=structured.title or visible.title,
-            company=structured.company or visible.company,
+            title=structured.title or visible.title or find_title(text),
+            company=structured.company or _find_company(document, text, response.url),
             location=structured.location or visible.location,
-            description_text=(visible if is_summary else structured).description_text,
+            # Some sites publish only a summary as structured data.
+            description_text=visible.description_text
+            if has_visible_posting and not has_qualifications(text)
+            else text,
         )
     if has_visible_posting and visible.title:
         return visible
@@ -87,37 +97,52 @@ def _has_closed_notice(page_text: str) -> bool:
     )
 
 
-def _remove_furniture(document: HtmlElement) -> None:
+def _remove_non_content(document: HtmlElement) -> None:
     named_elements = [
         element
-        for element in document.xpath("//body//*[@class or @id]")
-        if _PAGE_FURNITURE.search(f"{element.get('class', '')} {element.get('id', '')}")
+        for element in document.xpath("//*[@class or @id]")
+        if _NON_CONTENT_NAME.search(f"{element.get('class', '')} {element.get('id', '')}")
         and element.find(".//h1") is None
     ]
-    for element in (*document.xpath(_FURNITURE_XPATH), *named_elements):
-        if element.getparent() is not None and element.tag != "body":
-            element.drop_tree()
+    for element in (*document.xpath(_NON_CONTENT_XPATH), *named_elements):
+        if element.tag not in ("html", "body"):
+            element.clear(keep_tail=True)
 
 
 def _read_visible_posting(document: HtmlElement, url: httpx.URL) -> FetchedPosting:
-    candidates = (_find_by_class(document, "description"), document.find(".//main"), document)
-    text = convert_element_to_text(next(element for element in candidates if element is not None))
-    page_title = _get_page_title(document)
-    title = _choose_title(document, page_title, text)
+    main = document.find(".//main")
+    page_text = convert_element_to_text(document if main is None else main)
+    description = _find_by_class(document, "description")
+    text = page_text if description is None else convert_element_to_text(description)
+    title = _choose_title(document, _get_page_title(document), page_text)
     return FetchedPosting(
-        title=title,
-        company=_get_class_text(document, "company").removeprefix("at ")
-        or _remove_careers_words(_get_meta(document, "og:site_name"))
-        or infer_company(f"{_remove_careers_words(page_title)}\n{text}", identifier=url.host),
+        title=_TITLE_PREFIX.sub("", title),
+        company=_find_company(document, text, url),
         location=_get_class_text(document, "location")
-        or find_location(text, title=title)
-        or find_subtitle(text, title=title),
+        or _get_icon_label(document)
+        or find_location(page_text)
+        or find_subtitle(page_text, title=title),
         description_text=text,
     )
 
 
+def _find_company(document: HtmlElement, text: str, url: httpx.URL) -> str:
+    page_title = _remove_careers_words(_get_page_title(document))
+    return (
+        _get_class_text(document, "company").removeprefix("at ")
+        or _remove_careers_words(_get_meta(document, "og:site_name"))
+        or infer_company(f"{page_title}\n{text}", identifier=url.params.get("company", url.host))
+    )
+
+
+def _get_icon_label(document: HtmlElement) -> str:
+    labels = document.xpath(_LOCATION_ICON_LABEL_XPATH)
+    return collapse_whitespace(labels[0].text_content()) if labels else ""
+
+
 def _choose_title(document: HtmlElement, page_title: str, text: str) -> str:
-    headings = [collapse_whitespace(heading.text_content()) for heading in document.iter("h1")]
+    elements = islice(document.iter("h1"), _MAX_HEADING_COUNT)
+    headings = [collapse_whitespace(element.text_content()) for element in elements]
     candidates = [
         *headings,
         _get_class_text(document, "title"),

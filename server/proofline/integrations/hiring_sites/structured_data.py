@@ -23,6 +23,7 @@ _HEADING_BY_PROPERTY = {
 _ADDRESS_PROPERTIES = ("addressLocality", "addressRegion", "addressCountry")
 # iCIMS writes this in every property that the employer left empty.
 _EMPTY_VALUE = "UNAVAILABLE"
+_MAX_VALUE_COUNT = 10
 
 
 def read_json_ld(document: HtmlElement) -> FetchedPosting | None:
@@ -111,7 +112,7 @@ def _get_json_ld_location(posting: dict[str, Any]) -> str:
 
 
 def _find_properties(scope: HtmlElement, name: str) -> list[HtmlElement]:
-    return scope.findall(f".//*[@itemprop='{name}']")
+    return scope.findall(f".//*[@itemprop='{name}']")[:_MAX_VALUE_COUNT]
 
 
 def _get_property_text(scope: HtmlElement, name: str) -> str:
