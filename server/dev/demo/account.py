@@ -11,6 +11,8 @@ from dev.fake_model.endpoint import FakeModel
 from proofline.accounts.authentication import issue_token
 from proofline.accounts.service import get_or_create_user
 from proofline.analysis.resumes import parse_resume_text
+from proofline.applications.schemas import StageChange
+from proofline.applications.service import change_stage
 from proofline.core.clock import get_current_time
 from proofline.credits.ledger import grant_credits
 from proofline.drafts import lifecycle, review
@@ -112,12 +114,10 @@ def advance_application(
             line.decision = Decision.REJECTED
         review.approve_draft(context)
         application = context.application
-        application.stage = stage
         if applied_at is None:
             return
-        application.applied_at = applied_at
-        if stage == Stage.APPLIED:
-            application.follow_up_date = applied_at + timedelta(days=14)
+        change = StageChange(stage=stage, applied_at=applied_at)
+        change_stage(session, application=application, change=change)
         for name, connection in (
             ("Jordan Okafor", Connection.ALUMNI),
             ("Lena Sato", Connection.FORMER_COLLEAGUE),
