@@ -53,15 +53,11 @@ export function PlatformSignIn() {
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.rule}>
-          <Divider />
-        </View>
+        <Divider style={styles.rule} />
         <Text variant="caption" color="textSecondary">
           {t('platform.separator')}
         </Text>
-        <View style={styles.rule}>
-          <Divider />
-        </View>
+        <Divider style={styles.rule} />
       </View>
       {error ? <Notice tone="error" message={errorMessage} /> : null}
       <ProviderButton provider={provider} loading={isPending} onPress={() => signIn()} />

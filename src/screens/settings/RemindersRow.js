@@ -52,7 +52,11 @@ export function RemindersRow() {
       onPress={toggleReminders}
       right={
         <View aria-hidden pointerEvents="none">
-          <Switch value={isEnabled} color={colors.accent} />
+          <Switch
+            value={isEnabled}
+            color={colors.onPrimary}
+            trackColor={{true: colors.primary, false: colors.textSecondary}}
+          />
         </View>
       }
     />
