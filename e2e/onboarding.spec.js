@@ -149,7 +149,7 @@ test('a second upload proposes jobs and changes no saved one', async ({page}) =>
   await getButton(page, 'Upload another resume').click();
   await chooseFile(page, DOCX_PATH);
 
-  await expect(page.getByText('We kept what you saved.')).toBeVisible();
+  await expect(page.getByText('We kept what you saved')).toBeVisible();
   const confirmedJobs = (await listJobs(user)).filter(job => job.confirmed);
   expect(confirmedJobs).toEqual(savedJobs.map(job => ({...job, sortIndex: expect.any(Number)})));
 });

@@ -1,9 +1,7 @@
 """Adds a parsed resume to the fact base as unconfirmed rows, without changing saved values."""
 
 import itertools
-import re
 import textwrap
-import unicodedata
 from collections.abc import Iterable, Sequence
 
 from sqlalchemy.orm import Session
@@ -22,13 +20,12 @@ from proofline.facts.fact_base import (
     insert_entries_by_date,
     load_fact_base,
 )
-from proofline.facts.schemas import MAX_LINKS, ResumeImportResponse
+from proofline.facts.matching import build_comparison_key, find_difference, find_matching_entry
+from proofline.facts.schemas import MAX_LINKS, ResumeDifference, ResumeImportResponse
 from proofline.models.base import generate_id
 from proofline.models.facts import Education, Fact, FactSource, Job, JobKind, Profile
 
 CONTACT_FIELDS = ("full_name", "email", "phone", "city")
-# Symbols such as % and + are kept because they change a claim's meaning.
-COMPARED_TOKEN = re.compile(r"\d+(?:\.\d+)?|[^\W\d]+|[%$€£+#]")
 
 
 def import_resume(session: Session, *, user_id: str, resume: ParsedResume) -> ResumeImportResponse:
@@ -42,7 +39,7 @@ class _ResumeImporter:
         self.user_id = user_id
         self.saved = load_fact_base(session, user_id=user_id)
         self.saved_keys = {
-            _build_comparison_key(text)
+            build_comparison_key(text)
             for fact in self.saved.facts
             for text in (fact.text, fact.parsed_text)
             if text
@@ -50,7 +47,7 @@ class _ResumeImporter:
         self.next_fact_indexes = itertools.count(self.saved.get_next_fact_index())
         self.new_facts: list[Fact] = []
         self.overflow_lines: list[str] = []
-        self.differences: list[str] = []
+        self.differences: list[ResumeDifference] = []
 
     def import_resume(self, resume: ParsedResume) -> ResumeImportResponse:
         enforce_row_limits(
@@ -93,12 +90,14 @@ class _ResumeImporter:
             saved_value = getattr(profile, name) or ""
             if not saved_value and not profile.confirmed:
                 setattr(profile, name, value)
-            elif value and _build_comparison_key(value) != _build_comparison_key(saved_value):
-                self.differences.append(value)
+            elif value and build_comparison_key(value) != build_comparison_key(saved_value):
+                self.differences.append(ResumeDifference(text=value))
 
         links = [link for link in contact.links if self.limit_field(link)]
         if profile.links or profile.confirmed:
-            self.differences.extend(link for link in links if link not in profile.links)
+            self.differences.extend(
+                ResumeDifference(text=link) for link in links if link not in profile.links
+            )
         else:
             profile.links = links[:MAX_LINKS]
             self.overflow_lines.extend(links[MAX_LINKS:])
@@ -141,18 +140,16 @@ class _ResumeImporter:
         new_entries: list[Entry] = []
         for entry, bullets in parsed_entries:
             has_saved_bullet = any(
-                _build_comparison_key(line) in self.saved_keys for line in bullets
+                build_comparison_key(line) in self.saved_keys for line in bullets
             )
-            match = _find_matching_entry(entry, saved_entries, has_saved_bullet=has_saved_bullet)
+            match = find_matching_entry(entry, saved_entries, has_saved_bullet=has_saved_bullet)
             if match is None:
                 new_entries.append(entry)
                 self.add_facts(_split_long_lines(bullets), entry=entry)
                 continue
             self.add_facts(self.exclude_saved_lines(bullets), entry=match)
-            if _build_heading_keys(entry) != _build_heading_keys(match) or _has_new_dates(
-                entry, match
-            ):
-                self.differences.append(_format_heading(entry))
+            if difference := find_difference(entry, match):
+                self.differences.append(difference)
         insert_entries_by_date(saved_entries, new_entries)
         return new_entries
 
@@ -160,7 +157,7 @@ class _ResumeImporter:
         return [
             line
             for line in _split_long_lines(lines)
-            if _build_comparison_key(line) not in self.saved_keys
+            if build_comparison_key(line) not in self.saved_keys
         ]
 
     def add_facts(
@@ -192,47 +189,3 @@ def _split_long_lines(lines: Iterable[str]) -> list[str]:
         for line in lines
         for part in textwrap.wrap(line, MAX_LINE_CHARACTERS, break_on_hyphens=False)
     ]
-
-
-def _build_comparison_key(text: str) -> str:
-    """Ignore the case, spacing and punctuation that differ between exports of one resume."""
-    return " ".join(COMPARED_TOKEN.findall(unicodedata.normalize("NFKC", text).casefold()))
-
-
-def _get_heading(entry: Job | Education) -> tuple[str, str]:
-    return (entry.employer, entry.title) if isinstance(entry, Job) else (entry.school, entry.degree)
-
-
-def _build_heading_keys(entry: Job | Education) -> set[str]:
-    """The keys are unordered because the user may have swapped employer and title."""
-    return {_build_comparison_key(value) for value in _get_heading(entry) if value}
-
-
-def _get_year(entry: Job | Education) -> str:
-    date = entry.start_date if isinstance(entry, Job) else entry.end_date
-    return (date or "")[:4]
-
-
-def _find_matching_entry(
-    entry: Entry, saved_entries: Sequence[Entry], *, has_saved_bullet: bool
-) -> Entry | None:
-    """Match on heading and year, or on half of the heading if the bullets show the same entry."""
-    keys, year = _build_heading_keys(entry), _get_year(entry)
-    for saved in saved_entries:
-        saved_year = _get_year(saved)
-        if _build_heading_keys(saved) == keys and (year == saved_year or not (year and saved_year)):
-            return saved
-    for saved in saved_entries:
-        if has_saved_bullet and _build_heading_keys(saved) & keys and _get_year(saved) == year:
-            return saved
-    return None
-
-
-def _has_new_dates(entry: Entry, saved: Entry) -> bool:
-    date_pairs = [(entry.start_date, saved.start_date), (entry.end_date, saved.end_date)]
-    return any(date and not (saved_date or "").startswith(date) for date, saved_date in date_pairs)
-
-
-def _format_heading(entry: Job | Education) -> str:
-    dates = " to ".join(filter(None, (entry.start_date, entry.end_date)))
-    return ", ".join(filter(None, (*_get_heading(entry), dates)))

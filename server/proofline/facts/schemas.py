@@ -80,9 +80,15 @@ class ResumeText(ApiModel):
     text: PastedText
 
 
-class ResumeImportResponse(ApiModel):
-    """`differences` lists contact values and headings that were not applied over saved ones."""
+class ResumeDifference(ApiModel):
+    """A contact value or a heading of an upload that was not applied over the saved one."""
 
+    text: str
+    start_date: PartialDate | None = None
+    end_date: PartialDate | None = None
+
+
+class ResumeImportResponse(ApiModel):
     fact_base: FactBaseResponse
     added_count: int
-    differences: list[str]
+    differences: list[ResumeDifference]

@@ -1,15 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {
-  Button,
-  Hint,
-  Notice,
-  QueryState,
-  Screen,
-  SkeletonCards,
-  StepProgress,
-} from '../../components';
+import {Button, Hint, QueryState, Screen, SkeletonCards, StepProgress} from '../../components';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {ROUTES} from '../../navigation/routes';
 import {useAccountQuery} from '../../queries/account';
@@ -17,6 +9,7 @@ import {useFactsQuery} from '../../queries/facts';
 import {spacing} from '../../theme';
 import {listCards} from './cards/cardModel';
 import {EditableCard} from './cards/EditableCard';
+import {DifferencesNotice} from './DifferencesNotice';
 import {ReviewActions} from './ReviewActions';
 import {ReviewSummary} from './ReviewSummary';
 import {PendingCardsSheet} from './sheets/PendingCardsSheet';
@@ -128,12 +121,7 @@ function FactReview({factBase, isOnboarded, differences, onBack, onFinish}) {
       footer={renderFooter()}>
       {card ? <StepProgress current={cardIndex + 1} total={cards.length} /> : null}
       {differences.length > 0 && (!card || cardIndex === 0) ? (
-        <Notice
-          tone="accent"
-          icon="information-outline"
-          title={t('review.differencesTitle')}
-          message={[t('review.differences'), ...differences].join('\n• ')}
-        />
+        <DifferencesNotice differences={differences} />
       ) : null}
       {card ? (
         <>
@@ -161,5 +149,5 @@ function FactReview({factBase, isOnboarded, differences, onBack, onFinish}) {
 }
 
 const styles = StyleSheet.create({
-  headerButton: {marginRight: -spacing.md},
+  headerButton: {marginRight: -spacing.md, marginLeft: -spacing.sm, paddingLeft: 0},
 });

@@ -122,7 +122,10 @@ test('does not offer to postpone unconfirmed contact details', async () => {
 });
 
 test('lists the values that an upload did not overwrite', async () => {
-  renderReview({}, {isOnboarded: true, params: {differences: ['312-555-0199']}});
+  const params = {differences: [{text: '312-555-0199'}]};
+  const {user} = renderReview({}, {isOnboarded: true, params});
+
+  await user.press(await findButton(/We kept what you saved/));
 
   expect(await screen.findByText(/312-555-0199/)).toBeOnTheScreen();
 });

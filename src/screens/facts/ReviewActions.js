@@ -34,6 +34,7 @@ export function ReviewActions({card, editor, onDone}) {
       ) : null}
       {card.isPending ? (
         <Button
+          variant={card.type === 'otherLines' ? 'outline' : 'primary'}
           icon={isHeadingMissing(card) ? 'pencil-outline' : 'check'}
           label={isHeadingMissing(card) ? t('review.addName') : t(`review.confirm.${labelKey}`)}
           loading={editor.isSaving}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, ErrorNotice, IconButton, Sheet} from '../../../components';
+import {Button, ErrorNotice, Hint, IconButton, Sheet} from '../../../components';
 
 /** A sheet for a formik `form` that saves through `mutation`. */
 export function FormSheet({form, mutation, saveLabel, deleteLabel, onDelete, ...sheetProps}) {
@@ -9,6 +9,11 @@ export function FormSheet({form, mutation, saveLabel, deleteLabel, onDelete, ...
   ) : null;
   const footer = (
     <>
+      {form.submitCount > 0 && !form.isValid ? (
+        <Hint icon="alert-circle" color="error">
+          {t('validation.summary')}
+        </Hint>
+      ) : null}
       <ErrorNotice error={mutation.error} area="facts" />
       <Button
         label={saveLabel ?? t('save')}
