@@ -14,6 +14,8 @@ import {PrivacyScreen} from '../screens/settings/PrivacyScreen';
 import {StoreScreen} from '../screens/store/StoreScreen';
 import {usePurchaseRecovery} from '../screens/store/usePurchaseRecovery';
 import {ApplicationDetailScreen} from '../screens/tracker/ApplicationDetailScreen';
+import {useOfflineCopies} from '../screens/tracker/sync/useOfflineCopies';
+import {useReminders} from '../screens/tracker/sync/useReminders';
 import {MainTabs} from './MainTabs';
 import {ROUTES} from './routes';
 
@@ -21,6 +23,8 @@ const Stack = createNativeStackNavigator();
 
 export function MainStack() {
   usePurchaseRecovery();
+  useOfflineCopies();
+  useReminders();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name={ROUTES.Tabs} component={MainTabs} />

@@ -1,8 +1,10 @@
 import {QueryClient} from '@tanstack/react-query';
 import {isTransientError} from '../api';
+import {contactEditMutationKey, createContactEditOptions} from './contacts';
 
 const STALE_TIME_MS = 30000;
 const QUERY_RETRY_LIMIT = 2;
+const MAX_RETRY_DELAY_MS = 10000;
 
 /**
  * Options of a mutation that waits for a connection and survives a restart. Register them with
@@ -14,9 +16,10 @@ export const QUEUED_MUTATION_OPTIONS = {
   scope: {id: 'offline-queue'},
   meta: {isQueued: true},
   retry: (_failureCount, error) => isTransientError(error) || [401, 429].includes(error.status),
+  retryDelay: failureCount => Math.min(1000 * 2 ** failureCount, MAX_RETRY_DELAY_MS),
 };
 
-export function createQueryClient() {
+export function createQueryClient(api) {
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
@@ -28,6 +31,10 @@ export function createQueryClient() {
       // Offline, a mutation fails at once instead of spending a credit at some later time.
       mutations: {networkMode: 'always'},
     },
+  });
+  queryClient.setMutationDefaults(contactEditMutationKey, {
+    ...QUEUED_MUTATION_OPTIONS,
+    ...createContactEditOptions(queryClient, api),
   });
   return queryClient;
 }

@@ -1,9 +1,9 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {chunkedStorage} from './chunkedStorage';
 
-const QUERY_CACHE_KEY = 'proofline.queryCache';
-// Increase this when a cached response changes shape. It also discards queued mutations.
-const CACHE_FORMAT_VERSION = '1';
+export const QUERY_CACHE_KEY = 'proofline.queryCache';
+// Increase this when a cached response changes shape.
+const CACHE_FORMAT_VERSION = 1;
 const WRITE_INTERVAL_MS = 300;
 
 // Only paused mutations resume after a restart, so one that is in flight is stored as paused.
@@ -12,7 +12,18 @@ function serializeClient({clientState, ...metadata}) {
     ...mutation,
     state: {...mutation.state, isPaused: true},
   }));
-  return JSON.stringify({...metadata, clientState: {...clientState, mutations}});
+  return JSON.stringify({
+    ...metadata,
+    formatVersion: CACHE_FORMAT_VERSION,
+    clientState: {...clientState, mutations},
+  });
+}
+
+// React Query's `buster` would discard the queued mutations together with the outdated responses.
+function deserializeClient(text) {
+  const {formatVersion, clientState, ...metadata} = JSON.parse(text);
+  const queries = formatVersion === CACHE_FORMAT_VERSION ? clientState.queries : [];
+  return {...metadata, clientState: {...clientState, queries}};
 }
 
 export function createPersistOptions() {
@@ -22,8 +33,8 @@ export function createPersistOptions() {
       key: QUERY_CACHE_KEY,
       throttleTime: WRITE_INTERVAL_MS,
       serialize: serializeClient,
+      deserialize: deserializeClient,
     }),
-    buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
       // The default keeps only successful queries, which drops data after a failed refetch.

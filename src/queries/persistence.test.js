@@ -3,8 +3,9 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import {createMockApi} from '../testing/createMockApi';
+import {chunkedStorage} from './chunkedStorage';
 import {createQueryClient, QUEUED_MUTATION_OPTIONS} from './createQueryClient';
-import {createPersistOptions} from './persistence';
+import {createPersistOptions, QUERY_CACHE_KEY} from './persistence';
 
 const MUTATION_KEY = ['edit'];
 const QUERY_KEY = ['sample'];
@@ -53,4 +54,19 @@ test('a queued mutation that was in flight is sent again after a restart', async
   await restartedClient.resumePausedMutations();
 
   expect(mutationFn.mock.calls.map(([variables]) => variables)).toEqual(['edit-1']);
+});
+
+test('a new cache format discards responses and keeps queued mutations', async () => {
+  const queryClient = createClient(() => new Promise(() => {}));
+  queryClient.setQueryData(QUERY_KEY, 'saved');
+  queryClient.getMutationCache().build(queryClient, {mutationKey: MUTATION_KEY}).execute('edit-1');
+  await persistQueryClientSave({queryClient, ...createPersistOptions()});
+  const stored = JSON.parse(await chunkedStorage.getItem(QUERY_CACHE_KEY));
+  await chunkedStorage.setItem(QUERY_CACHE_KEY, JSON.stringify({...stored, formatVersion: 0}));
+
+  const updatedClient = createClient();
+  await persistQueryClientRestore({queryClient: updatedClient, ...createPersistOptions()});
+
+  expect(updatedClient.getQueryData(QUERY_KEY)).toBeUndefined();
+  expect(updatedClient.isMutating({mutationKey: MUTATION_KEY})).toBe(1);
 });

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Button, EmptyState, TextField, UnderlineTabs} from '../../components';
 import {spacing} from '../../theme';
+import {RefusedEdits} from '../outreach/RefusedEdits';
 import {ApplicationCard} from './ApplicationCard';
 import {filterApplications, sortApplications} from './applicationList';
 import {CountCards} from './CountCards';
@@ -62,6 +63,7 @@ export function TrackerList({applications, refreshControl}) {
   const header = (
     <>
       <View style={styles.controls}>
+        <RefusedEdits />
         <CountCards
           applications={applications}
           today={today}

@@ -9,6 +9,7 @@ import {useAccountQuery} from '../../queries/account';
 import {applicationsQueryKey, useApplicationsQuery} from '../../queries/applications';
 import {invalidateCredits} from '../../queries/credits';
 import {spacing, useTheme} from '../../theme';
+import {RefusedEdits} from '../outreach/RefusedEdits';
 import {StartButtons} from './StartButtons';
 import {TrackerList} from './TrackerList';
 
@@ -83,6 +84,7 @@ export function TrackerScreen() {
             <TrackerList applications={applications} refreshControl={refreshControl} />
           ) : (
             <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.state}>
+              <RefusedEdits />
               <EmptyState title={t('empty.title')} message={t('empty.message')}>
                 <StartButtons />
               </EmptyState>

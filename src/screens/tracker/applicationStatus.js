@@ -1,6 +1,7 @@
 import {ROUTES} from '../../navigation/routes';
+import {hasActiveDraft} from '../../queries/applications';
 import {addDays} from '../../utils/calendarDates';
-import {getOpenDeadline, getOpenFollowUpDate, hasActiveDraft, needsReview} from './stages';
+import {getOpenDeadline, getOpenFollowUpDate, needsReview} from './stages';
 
 // A status is `{key, icon, color?, date?, count?}`; `key` names its text under "status".
 

@@ -14,9 +14,6 @@ export const STAGE_TONES = {
 
 export const isUnsentStage = stage => stage === 'drafted' || stage === 'approved';
 
-export const hasActiveDraft = ({latestDraftStatus}) =>
-  latestDraftStatus === 'queued' || latestDraftStatus === 'running';
-
 export const needsReview = ({stage, readyDraftId, isApproved}) =>
   stage === 'drafted' && Boolean(readyDraftId) && !isApproved;
 

@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Badge, InitialAvatar, Text, Touchable} from '../../components';
+import {radii, sizes, spacing} from '../../theme';
+import {formatShortDate} from '../../utils/calendarDates';
+
+export function ContactRow({contact, isPending, onEdit, onToggleReplied}) {
+  const {t} = useTranslation('outreach');
+  const {name, connection, contactedOn, replied} = contact;
+  const details = `${t(`connections.${connection}`)} · ${formatShortDate(contactedOn)}`;
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={[name, details, isPending && t('contacts.pending')].filter(Boolean).join(', ')}
+        accessibilityHint={t('contacts.edit')}
+        onPress={onEdit}
+        style={styles.contact}>
+        <InitialAvatar name={name} letterCount={2} size={38} />
+        <View style={styles.texts}>
+          <Text variant="subtitle">{name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {details}
+          </Text>
+          {isPending ? (
+            <Badge tone="warning" icon="cloud-sync-outline" label={t('contacts.pending')} />
+          ) : null}
+        </View>
+      </Touchable>
+      <Touchable
+        role="switch"
+        aria-label={t('contacts.repliedLabel', {name})}
+        aria-checked={replied}
+        onPress={onToggleReplied}
+        style={styles.toggle}>
+        <Badge
+          tone={replied ? 'success' : 'neutral'}
+          icon={replied ? 'check-circle' : 'circle-outline'}
+          label={t(replied ? 'contacts.replied' : 'contacts.noReply')}
+        />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  contact: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10},
+  texts: {flex: 1, alignItems: 'flex-start', gap: 2},
+  toggle: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '40%',
+    justifyContent: 'center',
+    borderRadius: radii.badge,
+  },
+});
