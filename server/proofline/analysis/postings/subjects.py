@@ -88,9 +88,10 @@ def _find_phrases(
     text: str, start: int, cue: re.Pattern[str], mentions: list[_Mention]
 ) -> list[_Mention]:
     """Return the candidates for a subject in the words that start at start."""
+    start += text.startswith(" ", start)
     end_matches = (_PUNCTUATION.search(text, start), _SUBJECT_END.search(text, start))
     end = min((match.start() for match in end_matches if match), default=len(text))
-    phrase = _Mention(start, end, text[start:end].strip(" ,"))
+    phrase = _Mention(start, end, text[start:end].rstrip(" ,"))
     items = [
         _Mention(start + match.start("item"), start + match.end("item"), match["item"].strip())
         for match in _LIST_ITEM.finditer(phrase.term)

@@ -76,7 +76,7 @@ class HiringSites:
                 response = _fetch_page(fetcher, link)
                 _require_same_posting(link, response.url)
                 return read_page(response)
-            except (PostingUnreadableError, SiteBlockedError):
+            except (EndpointNotFoundError, PostingUnreadableError, SiteBlockedError):
                 raise provider_error from None
         response = _fetch_page(fetcher, link)
         # A short link, or an employer page that embeds a board, reveals the provider only now.

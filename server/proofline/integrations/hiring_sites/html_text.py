@@ -2,13 +2,13 @@
 
 import html
 import re
-from itertools import islice
 
 import lxml.html
 from lxml import etree
 from lxml.html import HtmlElement
 
 from proofline.core.limits import MAX_PASTED_CHARACTERS
+from proofline.integrations.hiring_sites.errors import PostingUnreadableError
 
 _HEADING_TAGS = frozenset({"h1", "h2", "h3", "h4", "h5", "h6", "dt", "summary"})
 _EMPHASIS_TAGS = _HEADING_TAGS | {"b", "strong", "u"}
@@ -21,10 +21,13 @@ _BOLD_STYLE = re.compile(r"font-weight:\s*(?:bold|[6-9]00)")
 _BLOCK_MARKUP = re.compile(r"<(?:br|p|li|div|h\d)\b", re.IGNORECASE)
 _ESCAPED_MARKUP = re.compile(r"&(?:amp;)?lt;/?(?:br|p|li|div|h\d|span|strong)\b", re.IGNORECASE)
 _MAX_HEADING_LENGTH = 120
-_MAX_EVENT_COUNT = 50_000
+# 5 MB of tags would hold a thread for many seconds.
+_MAX_TAG_COUNT = 60_000
 
 
 def parse_html(markup: str) -> HtmlElement:
+    if markup.count("<") > _MAX_TAG_COUNT:
+        raise PostingUnreadableError(f"markup has more than {_MAX_TAG_COUNT} tags")
     parser = lxml.html.HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
     # The prefix gives an empty or comment-only input a root element.
     return lxml.html.document_fromstring(b"<html>" + markup.encode(errors="replace"), parser=parser)
@@ -45,7 +48,7 @@ def convert_element_to_text(root: HtmlElement) -> str:
     """The result has the length limit of pasted text, since the same analysis reads both."""
     writer = _LineWriter()
     walker = etree.iterwalk(root, events=("start", "end"))
-    for event, element in islice(walker, _MAX_EVENT_COUNT):
+    for event, element in walker:
         if event == "end":
             writer.close_element(element)
             if element is not root:

@@ -1,0 +1,56 @@
+import pytest
+
+from proofline.analysis.postings.coverage import Evidence, check_coverage
+from proofline.analysis.postings.subjects import find_subjects
+
+
+@pytest.mark.parametrize(
+    ("requirement", "expected"),
+    [
+        ("Proficiency in SQL and Tableau", [("SQL",), ("Tableau",)]),
+        ("Proficiency in SQL, Python or R", [("SQL", "Python", "R")]),
+        ("Design tools such as Figma and Zeplin", [("Figma", "Zeplin")]),
+        ("Experience with cold chain compliance is a plus", [("cold chain compliance",)]),
+        ("Experience running retail pilots", [("Retail",)]),
+        ("Experience opening new restaurants", [("opening new restaurants",)]),
+        ("Degree in Statistics or Accounting and 2 years of experience with SQL", [("SQL",)]),
+        (
+            "Lead cross-functional teams across design and data science",
+            [("Cross-functional leadership",)],
+        ),
+    ],
+)
+def test_finds_subjects(requirement, expected):
+    assert list(find_subjects(requirement)) == expected
+
+
+@pytest.mark.parametrize(
+    "requirement",
+    [
+        "Excellent communication skills",
+        "Experience in a fast-paced environment",
+        "Passion for fintech",
+        "5+ years of work experience",
+        "MBA students must be authorized to work without visa sponsorship",
+        "Willingness to travel to healthcare clients",
+    ],
+)
+def test_traits_and_private_topics_have_no_subject(requirement):
+    assert find_subjects(requirement) == ()
+
+
+@pytest.mark.parametrize(
+    ("requirement", "fact", "expected"),
+    [
+        ("SQL or Python", "Automated reports in Python", "covered"),
+        ("SQL and Python", "Automated reports in Python", "gap"),
+        ("Experience with SQL", "Used Excel but never SQL", "gap"),
+        ("Experience with SQL", "Had no analyst, but wrote the SQL myself", "covered"),
+        ("Experience opening new restaurants", "Opened 4 restaurants in Ohio", "covered"),
+        ("5+ years of SQL", "Wrote SQL", "not_checked"),
+        ("5+ years of SQL", "Wrote Python", "gap"),
+        ("A bias for action", "Wrote SQL", "not_checked"),
+    ],
+)
+def test_checks_coverage(requirement, fact, expected):
+    assert check_coverage(requirement, Evidence([fact])) == expected
