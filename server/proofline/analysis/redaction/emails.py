@@ -21,7 +21,7 @@ _LOCAL_PART = (
     rf"|(?<![{UNSPACED_SCRIPTS}])[{UNSPACED_SCRIPTS}]++"
     r'|"[^"\n]{1,64}")'
 )
-_BRACKETED_AT = r" ?[\[({<] ?(?:at|@|arroba) ?[\])}>] ?| [-_*]at[-_*] "
+_BRACKETED_AT = r" ?[\[({<] ?(?:at|a|@|arroba) ?[\])}>] ?| [-_*]at[-_*] "
 _KNOWN_DOMAIN = rf"(?P<domain>(?:{DOMAIN_LABEL}{_DOT}){{1,6}}{TOP_LEVEL_DOMAIN})"
 _ANY_DOMAIN = rf"(?:{DOMAIN_LABEL}{_DOT}){{1,6}}[^\W\d_{UNSPACED_SCRIPTS}]{{2,}}"
 _WRAPPED_DOMAIN = rf"(?:{DOMAIN_LABEL}\s?[.,]\s?){{1,4}}(?:com|org|net|edu)\b"

@@ -27,11 +27,15 @@ _BRAZILIAN = rf"(?:55 )?\d\d[ -](?!{_YEAR}.{_YEAR})(?:9 ?)?\d{{4}}[ -]\d{{4}}"
 _UNSEPARATED = r"\d{10,13}"
 # Amounts are grouped by three and dates start with a year, so this first group is neither.
 _LONG_FIRST_GROUP = (
-    rf"(?<![\w-])(?!{_YEAR}|\d+00\b)\d{{4,6}}(?:(?:[ .-]\d{{3,4}}){{2}}|[ .-]\d{{5,7}}(?<!00))"
+    rf"(?<![\w-])(?!{_YEAR}|\d+00\b)"
+    r"(?:\d{4}(?:[ .-]\d{3,4}){2}|\d{4,6}[ .-]\d{5,7}(?<!00))(?![ .-]\d)"
 )
 _TWO_GROUPS_OF_FOUR = rf"(?!{_YEAR}|\d\d00)[2-9]\d{{3}} (?!{_YEAR}|\d\d00)\d{{4}}"
-# A range such as 500-1000 or 2019-2021 has round or year-like ends.
-_LOCAL = rf"(?<![\w-])(?!{_YEAR}|\d+0-\d+[05]0\b)(?:[2-9]\d{{2,3}}|9\d{{4}})-\d{{4}}(?!-)"
+# A range such as 500-1000 or 2019-2021 has round or year-like ends, and a ZIP+4 follows a state.
+_LOCAL = (
+    rf"(?<![\w-])(?!{_YEAR}|\d+0-\d+[05]0\b)"
+    rf"(?:[2-9]\d{{2,3}}|(?<!(?-i:\b[A-Z]{{2}}) )9\d{{4}})-\d{{4}}(?!-)"
+)
 _SHAPES = (
     _NORTH_AMERICAN,
     _INTERNATIONAL,

@@ -26,10 +26,11 @@ class Measurement:
     weight_by_stem: dict[str, float]
     position: str | None
     period: Group | None
+    is_sequence_number: bool
 
     def is_stated_by(self, other: "Measurement") -> bool:
         # "First-year" states "year 1", but not "1 student".
-        is_count = bool(self.nouns) and not self.quantity.units
+        is_count = not (self.quantity.units or self.is_sequence_number)
         is_ordinal = "rank" in other.quantity.units
         return self.quantity.is_stated_by(other.quantity) and not (is_count and is_ordinal)
 
@@ -57,6 +58,7 @@ def list_measurements(passage: Passage) -> list[Measurement]:
                 weight_by_stem=weight_by_stem,
                 position=_get_position(passage, indexes.start),
                 period=_find_period(passage, indexes),
+                is_sequence_number=passage.is_listed(indexes.start - 1, "sequence_cue"),
             )
         )
     return measurements

@@ -1,4 +1,5 @@
 import re
+import unicodedata
 from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
@@ -71,7 +72,12 @@ class Passage:
         return range(start, end)
 
     def get_offsets(self, start: int, end: int) -> tuple[int, int]:
-        return self.tokens[start].start, self.tokens[end - 1].end
+        """Return the offsets of tokens[start:end], with any currency or percent sign."""
+        start_offset, end_offset = self.tokens[start].start, self.tokens[end - 1].end
+        start_offset -= (
+            start_offset > 0 and unicodedata.category(self.text[start_offset - 1]) == "Sc"
+        )
+        return start_offset, end_offset + self.text.startswith("%", end_offset)
 
     def get_text(self, start: int, end: int) -> str:
         return self.original_text[slice(*self.get_offsets(start, end))]
@@ -85,6 +91,13 @@ class Passage:
 
     def get_clause(self, index: int) -> range:
         return self.clauses[self._clause_numbers[index]]
+
+    def get_sentence(self, index: int) -> range:
+        number = self.sentence_numbers[index]
+        return range(
+            bisect_left(self.sentence_numbers, number),
+            bisect_left(self.sentence_numbers, number + 1),
+        )
 
     def get_mentions(self, *names: str) -> list[Mention]:
         """Return the mentions of the named word lists or tables, in order of position."""
@@ -103,6 +116,9 @@ class Passage:
 
     def is_content(self, index: int) -> bool:
         return index in self._content_indexes
+
+    def is_unique(self, index: int) -> bool:
+        return len(self.indexes_by_stem[self.tokens[index].stem]) == 1
 
     def get_content(self, indexes: Iterable[int], limit: int | None = None) -> list[int]:
         return list(islice(filter(self.is_content, indexes), limit))
@@ -166,5 +182,4 @@ class Passage:
             return True
         if not self.is_listed(index, "verb_connector") or index + 1 == len(self.tokens):
             return False
-        following = self.tokens[index + 1]
-        return following.is_verb_form or following.word in ("i", "i'm", "i've", "i'd", "co")
+        return self.tokens[index + 1].is_verb_form or self.is_listed(index + 1, "predicate_opener")

@@ -104,6 +104,7 @@ def _find_distinctive_indexes(context: CheckContext, employers: list[str]) -> di
             for index, token in enumerate(line.tokens)
             if index in context.claim_indexes
             and not line.is_listed(index, "function_word")
+            and token.stem not in context.headings.stems
             and owners_by_stem.get(token.stem) == {employer}
         ]
         for employer in employers

@@ -13,43 +13,39 @@ _DROPPED_HEDGE = "Your fact says “{fact_text}”. Without it, “{text}” rea
 
 
 def check_hedges(context: CheckContext) -> Iterator[Finding]:
-    deliveries = _find_new_deliveries(context)
     for measurement, source in context.get_traced_measurements():
-        delivery = _find_preceding(context.line, deliveries, measurement.indexes.start)
-        yield from _check_quantity(context, measurement.indexes, source.indexes, delivery)
-    yield from _check_words(context, deliveries)
+        yield from _check_quantity(context, measurement.indexes, source.indexes)
+    yield from _check_words(context)
     yield from _check_victories(context)
 
 
-def _find_new_deliveries(context: CheckContext) -> dict[int, bool]:
-    """Map each verb of delivery in the line to whether the facts lack it and its synonyms."""
-    fact_meanings = context.evidence.get_meanings(_list_deliveries(context.evidence))
-    return {
-        index: fact_meanings.isdisjoint(context.line.get_meanings([index]))
-        for index in _list_deliveries(context.line)
-    }
+def _find_new_delivery(context: CheckContext, index: int, fact_indexes: range) -> int | None:
+    """Return the clause's last verb of delivery up to index, unless fact_indexes has its like."""
+    line, evidence = context.line, context.evidence
+    verbs = _list_deliveries(line, range(line.get_clause(index).start, index + 1))[-1:]
+    if not verbs:
+        return None
+    fact_meanings = evidence.get_meanings(_list_deliveries(evidence, fact_indexes))
+    return verbs[0] if fact_meanings.isdisjoint(line.get_meanings(verbs)) else None
 
 
-def _list_deliveries(passage: Passage) -> list[int]:
-    indexes = (mention.start for mention in passage.get_mentions("delivery"))
-    return [index for index in indexes if passage.tokens[index].is_verb_form]
-
-
-def _find_preceding(line: Passage, deliveries: dict[int, bool], index: int) -> int | None:
-    """Return the clause's last verb of delivery up to index, if the facts lack it."""
-    indexes = range(index, line.get_clause(index).start - 1, -1)
-    verb = next((verb for verb in indexes if verb in deliveries), None)
-    return verb if verb is not None and deliveries[verb] else None
+def _list_deliveries(passage: Passage, indexes: range) -> list[int]:
+    return [
+        index
+        for index in indexes
+        if passage.is_listed(index, "delivery") and passage.tokens[index].is_verb_form
+    ]
 
 
 def _check_quantity(
-    context: CheckContext, indexes: range, fact_indexes: range, delivery: int | None
+    context: CheckContext, indexes: range, fact_indexes: range
 ) -> Iterator[Finding]:
     line, evidence = context.line, context.evidence
     firm_hedge = _find_hedge(evidence, fact_indexes, "hedge")
     hedge = firm_hedge or _find_hedge(evidence, fact_indexes, "soft_hedge")
     if hedge is None:
         return
+    delivery = _find_new_delivery(context, indexes.start, evidence.get_clause(fact_indexes.start))
     start = indexes.start if delivery is None else delivery
     nearby_indexes = range(start - _FOLLOWING_REACH, indexes.stop + _FOLLOWING_REACH + 1)
     soft_hedges = {index for index in nearby_indexes if line.is_listed(index, "soft_hedge")}
@@ -97,7 +93,7 @@ def _is_attached(passage: Passage, hedge: Mention, indexes: range) -> bool:
     )
 
 
-def _check_words(context: CheckContext, deliveries: dict[int, bool]) -> Iterator[Finding]:
+def _check_words(context: CheckContext) -> Iterator[Finding]:
     """Flag "a merger" for "a proposed merger", and "implemented" for "recommended"."""
     line, evidence = context.line, context.evidence
     is_line_hedged = bool(line.get_mentions("hedge")) or any(
@@ -112,9 +108,10 @@ def _check_words(context: CheckContext, deliveries: dict[int, bool]) -> Iterator
             continue
         for fact_index in evidence.get_content_after(hedge.end - 1, 2):
             index = index_by_stem.get(evidence.tokens[fact_index].stem)
-            if index is None:
+            # A word that the facts also use elsewhere may come from there.
+            if index is None or not evidence.is_unique(fact_index):
                 continue
-            delivery = _find_preceding(line, deliveries, index)
+            delivery = _find_new_delivery(context, index, evidence.get_sentence(fact_index))
             if delivery is not None or (is_adjective and fact_index == hedge.end):
                 yield context.build_finding(
                     "qualifier",

@@ -70,8 +70,11 @@ def _is_misplaced(context: CheckContext, measurement: Measurement, source: Measu
         for other in context.fact_measurements
     ):
         return True
-    counts_something_new = bool(measurement.nouns and source.nouns) and all(
-        map(context.is_novel, measurement.nouns)
+    has_fact_noun = not context.line.stems.isdisjoint(context.evidence.get_stems(source.nouns[-1:]))
+    counts_something_new = (
+        bool(measurement.nouns and source.nouns)
+        and not has_fact_noun
+        and all(map(context.is_novel, measurement.nouns))
     )
     return counts_something_new and not measurement.quantity.units
 
@@ -86,7 +89,7 @@ def _is_reused(context: CheckContext, measurement: Measurement, source: Measurem
     return line_count > fact_count and any(
         other not in used_sources
         and _are_comparable(measurement, other)
-        and measurement.get_affinity(other) >= measurement.get_affinity(source)
+        and measurement.get_affinity(other) > 0
         for other in context.fact_measurements
     )
 
@@ -115,10 +118,14 @@ def _is_whole_for_part(
 def _build_finding(
     context: CheckContext, measurement: Measurement, source: Measurement, *, is_definite: bool
 ) -> Finding:
-    clause = context.evidence.get_clause(source.indexes.start)
+    evidence = context.evidence
+    clause = evidence.get_clause(source.indexes.start)
+    # "2 of" needs the clause after it: "2 of which closed".
+    if not evidence.get_content(clause) and clause.stop < len(evidence.tokens):
+        clause = range(clause.start, evidence.get_clause(clause.stop).stop)
     message = (
         f"“{measurement.text}” measures something else in your fact: "
-        f"“{context.evidence.get_text(clause.start, clause.stop)}”."
+        f"“{evidence.get_text(clause.start, clause.stop)}”."
     )
     quantity = measurement.quantity
     return Finding("measure", quantity.start, quantity.end, message, is_definite)

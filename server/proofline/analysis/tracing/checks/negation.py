@@ -8,6 +8,7 @@ from proofline.analysis.tracing.passage import Passage
 from proofline.analysis.tracing.vocabulary import Mention
 
 _NEGATED_LENGTH = 2
+_ADDED_NEGATION = "“{text}” denies something that your facts don't."
 
 
 def check_negation(context: CheckContext) -> Iterator[Finding]:
@@ -22,14 +23,17 @@ def check_negation(context: CheckContext) -> Iterator[Finding]:
                     )
                     + 1
                 )
-                yield context.build_finding("negation", negation.start, end, is_definite=False)
+                yield context.build_finding(
+                    "negation", negation.start, end, _ADDED_NEGATION, is_definite=False
+                )
 
     for negation in _get_negations(evidence):
         negated = evidence.get_content_after(negation.end - 1, _NEGATED_LENGTH)
         # A word that the facts also use elsewhere may come from there.
-        stems = {
-            stem for stem in evidence.get_stems(negated) if len(evidence.indexes_by_stem[stem]) == 1
-        }
+        stems = evidence.get_stems(filter(evidence.is_unique, negated))
+        is_verb_phrase = bool(negated) and evidence.tokens[negated[0]].is_verb_form
+        if is_verb_phrase and not line.stems.issuperset(evidence.get_stems(negated)):
+            continue
         indexes = [
             index
             for stem in sorted(stems)

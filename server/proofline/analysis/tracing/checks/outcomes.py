@@ -23,7 +23,8 @@ def check_outcomes(context: CheckContext) -> Iterator[Finding]:
         is_new_result = (
             novel_count > supported_count
             if is_verb_supported
-            else novel_count >= max(supported_count, 1) or _is_first_result(context, verb, objects)
+            else novel_count >= max(supported_count, 1)
+            or _is_unrelated_result(context, verb, objects)
         )
         if is_new_result and _is_used_as_verb(line, verb):
             yield context.build_finding(
@@ -63,15 +64,16 @@ def _is_used_as_verb(line: Passage, verb: Mention) -> bool:
     )
 
 
-def _is_first_result(context: CheckContext, verb: Mention, objects: list[int]) -> bool:
-    """Match a trailing ", improving renewals" when the facts report no change at all."""
+def _is_unrelated_result(context: CheckContext, verb: Mention, objects: list[int]) -> bool:
+    """Match a trailing result whose words are only general, or when the facts report no change."""
     line = context.line
     clause = line.get_clause(verb.start)
-    is_change = line.is_listed(verb.start, *_CHANGE_VERBS)
-    return (
-        bool(objects)
-        and is_change
-        and clause.start > 0
-        and line.numeric_indexes.isdisjoint(clause)
-        and not context.evidence.get_mentions(*_CHANGE_VERBS)
+    if not objects or clause.start == 0 or not line.numeric_indexes.isdisjoint(clause):
+        return False
+    is_first_change = line.is_listed(
+        verb.start, *_CHANGE_VERBS
+    ) and not context.evidence.get_mentions(*_CHANGE_VERBS)
+    is_general = context.kind.is_resume and context.supported_indexes.isdisjoint(
+        line.get_content(clause)
     )
+    return is_first_change or is_general

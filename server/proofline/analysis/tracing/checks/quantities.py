@@ -20,7 +20,8 @@ def check_quantities(context: CheckContext) -> Iterator[Finding]:
 
 def _is_exempt(context: CheckContext, measurement: Measurement) -> bool:
     quantity, start = measurement.quantity, measurement.indexes.start
-    if quantity.is_ambiguous or any(map(quantity.is_stated_by, context.headings.quantities)):
+    is_grammar = quantity.is_ambiguous and not (measurement.is_sequence_number and quantity.units)
+    if is_grammar or any(map(quantity.is_stated_by, context.headings.quantities)):
         return True
     if context.line.is_listed(measurement.indexes.stop, "rhetorical_noun"):
         return True
@@ -47,17 +48,17 @@ def _is_exempt(context: CheckContext, measurement: Measurement) -> bool:
 def _build_unstated_finding(context: CheckContext, measurement: Measurement) -> Finding:
     quantity = measurement.quantity
     message = f"“{measurement.text}” isn't in your facts."
-    if counterpart := _find_counterpart(context, measurement):
-        message += f" Your fact says {counterpart.text}."
+    if counterparts := _find_counterparts(context, measurement):
+        message += f" Your fact says {' and '.join(other.text for other in counterparts)}."
     is_in_digits = any(map(str.isdigit, measurement.text))
     is_definite = measurement.indexes.start in context.claim_indexes and (
-        is_in_digits or (quantity.maximum is None and counterpart is not None)
+        is_in_digits or (quantity.maximum is None and bool(counterparts))
     )
     return Finding("quantity", quantity.start, quantity.end, message, is_definite)
 
 
-def _find_counterpart(context: CheckContext, measurement: Measurement) -> Measurement | None:
-    """Return the fact's quantity that the line has most likely altered."""
+def _find_counterparts(context: CheckContext, measurement: Measurement) -> list[Measurement]:
+    """Return the fact's quantity that the line most likely altered, or both ends of a change."""
     quantity = measurement.quantity
     used_starts = {source.quantity.start for _, source in context.measurement_pairs if source}
     candidates = [
@@ -70,7 +71,12 @@ def _find_counterpart(context: CheckContext, measurement: Measurement) -> Measur
             or (quantity.units == candidate.quantity.units and measurement.get_affinity(candidate))
         )
     ]
-    return max(candidates, key=measurement.get_affinity, default=None)
+    if [candidate.position for candidate in candidates] == [
+        "from",
+        "to",
+    ] and measurement.position not in ("from", "to"):
+        return candidates
+    return sorted(candidates, key=measurement.get_affinity)[-1:]
 
 
 def _check_periods(context: CheckContext) -> Iterator[Finding]:

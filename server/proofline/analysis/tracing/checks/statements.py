@@ -31,8 +31,10 @@ def check_statements(context: CheckContext) -> Iterator[Finding]:
         if not context.facts:
             is_past = any(line.tokens[index].is_past_form for index in indexes)
             is_definite = is_past and weight >= _MIN_WEIGHT_IN_SUPPORTED_CLAUSE
+            start = indexes[0] + (line.get_word(indexes[0]) in ("and", "but"))
+            end = line.get_content(indexes)[-1] + 1
             yield context.build_finding(
-                "statement", indexes[0], indexes[-1] + 1, _UNCITED_CLAIM, is_definite=is_definite
+                "statement", start, end, _UNCITED_CLAIM, is_definite=is_definite
             )
         elif weight >= _get_min_weight(context, indexes):
             yield context.build_finding(
