@@ -16,7 +16,7 @@ const getSheet = page => page.getByRole('dialog');
 
 async function reopenReview(page) {
   await page.reload();
-  await page.getByRole('button', {name: /Northwind/}).click();
+  await page.getByRole('button', {name: /^Northwind/}).click();
   await expect(page.getByRole('tab', {name: 'Cover letter'})).toBeVisible();
 }
 

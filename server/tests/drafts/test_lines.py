@@ -20,7 +20,7 @@ from tests.support.scripted_model import LETTER, RESUME, VERIFICATION
 
 pytestmark = pytest.mark.usefixtures("fact_base")
 
-PARAPHRASE = "Cut delivery time 18% across 14 depots by overhauling itineraries"
+PARAPHRASE = "Cut delivery time 18% across 14 depots by rethinking which roads the trucks take"
 
 
 def test_faithful_rewording_is_traced(draft):
