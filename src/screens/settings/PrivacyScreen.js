@@ -30,14 +30,12 @@ function ConsentCard({account: {hasModelConsent, modelProvider}}) {
     <Card>
       <Text>{status}</Text>
       <ErrorNotice error={updateAccount.error} />
-      {hasModelConsent ? (
-        <Button
-          variant="neutral"
-          label={t('privacy.consent.withdraw')}
-          loading={updateAccount.isPending}
-          onPress={() => updateAccount.mutate({hasModelConsent: false})}
-        />
-      ) : null}
+      <Button
+        variant="neutral"
+        label={t(`privacy.consent.${hasModelConsent ? 'withdraw' : 'give'}`)}
+        loading={updateAccount.isPending}
+        onPress={() => updateAccount.mutate({hasModelConsent: !hasModelConsent})}
+      />
     </Card>
   );
 }

@@ -16,5 +16,18 @@ test('withdraws the consent to model requests', async () => {
 
   await user.press(await screen.findByRole('button', {name: 'Withdraw permission'}));
 
-  expect(await screen.findByText(/We'll ask for your permission/)).toBeOnTheScreen();
+  expect(await screen.findByText(/need your permission/)).toBeOnTheScreen();
+});
+
+test('gives the consent to model requests', async () => {
+  const {user} = renderScreen(PrivacyScreen, {
+    api: {
+      getAccount: async () => buildAccount({hasModelConsent: false}),
+      updateAccount: async changes => buildAccount(changes),
+    },
+  });
+
+  await user.press(await screen.findByRole('button', {name: 'Give permission'}));
+
+  expect(await screen.findByText(/allowed us to send this/)).toBeOnTheScreen();
 });

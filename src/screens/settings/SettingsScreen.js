@@ -8,6 +8,7 @@ import {useCreditsQuery} from '../../queries/credits';
 import {useFactsQuery} from '../../queries/facts';
 import {useServices} from '../../services/ServicesContext';
 import {spacing} from '../../theme';
+import {AccountActions} from './AccountActions';
 import {AppearanceCard} from './AppearanceCard';
 import {RemindersRow} from './RemindersRow';
 import {SignOutSheet} from './SignOutSheet';
@@ -70,28 +71,11 @@ export function SettingsScreen({navigation}) {
           onPress={() => navigation.navigate(ROUTES.Store)}
         />
       </ListCard>
-      <ListCard>
-        <ListRow
-          icon="shield-lock-outline"
-          tone="success"
-          title={t('privacy.title')}
-          onPress={() => navigation.navigate(ROUTES.Privacy)}
-        />
-        <ListRow
-          icon="logout"
-          tone="neutral"
-          title={t('signOut.label')}
-          right={null}
-          onPress={() => setIsSignOutVisible(true)}
-        />
-        <ListRow
-          icon="trash-can-outline"
-          tone="error"
-          title={t('deletion.title')}
-          right={null}
-          onPress={() => navigation.navigate(ROUTES.DeleteAccount)}
-        />
-      </ListCard>
+      <AccountActions
+        onPrivacy={() => navigation.navigate(ROUTES.Privacy)}
+        onSignOut={() => setIsSignOutVisible(true)}
+        onDelete={() => navigation.navigate(ROUTES.DeleteAccount)}
+      />
       <Text variant="caption" color="textSecondary" align="center">
         {t('version', {version: appVersion})}
       </Text>
