@@ -171,13 +171,14 @@ def _is_prose(text: Line, score_words: WordScorer) -> bool:
         return True
     word_count = len(text.text.split())
     is_role = score_words(lead) >= CERTAIN_SCORE
-    if starts_with_action_verb(lead) and word_count > 4 and not is_role:
-        return is_sentence_case(text.text) or word_count > 8
+    if starts_with_action_verb(lead) and word_count > 2 and not is_role:
+        ends_in_lowercase = text.text.rpartition(" ")[2].islower()
+        return is_sentence_case(text.text.partition(" (")[0]) or ends_in_lowercase or word_count > 8
     if is_role and score_words(lead.partition(" ")[0]) >= CERTAIN_SCORE and len(lead) < 70:
         return is_sentence_case(lead) and text.text.endswith(".") and word_count > 9
     if not is_sentence_case(lead):
         # 'Acme (a maker of anvils)' starts with a name; 'Global, fast-growing retailer' does not.
         is_name = lead.isupper() or text.style.is_bold or text.text[len(lead) :][:1] != ","
-        return is_sentence_case(text.text) and not is_role and not is_name
+        return is_sentence_case(text.text.partition(" (")[0]) and not is_role and not is_name
     is_short = len(lead.split()) <= MAX_SENTENCE_CASE_ROLE_WORD_COUNT
     return not (is_role and is_short and " and " not in lead)

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from proofline.analysis.resumes.blocks import Block, split_blocks
 from proofline.analysis.resumes.dates import DateRange
 from proofline.analysis.resumes.fields import Header, split_description
+from proofline.analysis.resumes.headings import SUBHEADING_PATTERN
 from proofline.analysis.resumes.lines import Line
 from proofline.analysis.resumes.roles import (
     CERTAIN_SCORE,
@@ -121,7 +122,7 @@ def _is_subheading(headers: list[ScoredHeader], previous: Entry, score_words: Wo
     if not (previous.role or previous.organization):
         return False
     if any(item.header.dates for item in headers):
-        return False
+        return _is_dated_deal(headers, previous, score_words)
     role = next((item.role for item in headers if item.role), None)
     organization = next((item.organization for item in headers if item.organization), None)
     is_named_role = role is not None and score_words(role.text) >= CERTAIN_SCORE
@@ -130,6 +131,19 @@ def _is_subheading(headers: list[ScoredHeader], previous: Entry, score_words: Wo
     if organization and previous.organization and organization.style == previous.organization.style:
         return bool(previous.dates) and not any(item.header.location for item in headers)
     return True
+
+
+def _is_dated_deal(headers: list[ScoredHeader], previous: Entry, score_words: WordScorer) -> bool:
+    """Whether `headers` name an item of a list such as 'Selected Transactions', with its date."""
+    is_in_list = any(
+        not line.is_bullet and SUBHEADING_PATTERN.match(line.text) for line in previous.body
+    )
+    return is_in_list and not any(
+        item.header.location
+        or (item.header.dates and not item.header.dates.is_lone_date)
+        or any(score_words(text.text) > 0 for text in item.header.texts)
+        for item in headers
+    )
 
 
 def _group_headers(headers: list[ScoredHeader], is_organization_first: bool) -> list[Entry]:

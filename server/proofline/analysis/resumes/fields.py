@@ -147,6 +147,7 @@ def _is_part_of_name(name: Line, location: Line) -> bool:
         last_part_words
     )
     is_same_style = name.styles[-1] == location.styles[-1]
+    is_role = is_role and not re.search(r" [-–—] ", name.text)
     return is_same_style and (is_role or is_campus) and not name.text.isupper()
 
 

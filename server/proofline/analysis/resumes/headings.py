@@ -4,7 +4,7 @@ import re
 from functools import lru_cache
 from typing import Literal
 
-from proofline.analysis.resumes.vocabulary import HEADING_WORDS, fold_text
+from proofline.analysis.resumes.vocabulary import HEADING_WORDS, TITLE_WORDS, fold_text, split_words
 
 SectionKind = Literal["experience", "education", "activity", "additional", "contact", "summary"]
 
@@ -13,8 +13,18 @@ ALL_WORDS = sorted({word for words in HEADING_WORDS.values() for word in words},
 # Headings are matched without their spaces, because letter spacing inserts them anywhere.
 WORD_PATTERN = re.compile("|".join(ALL_WORDS))
 HEADING_PATTERN = re.compile(rf"(?:{WORD_PATTERN.pattern}){{1,6}}")
-# As in 'Experience, continued' and 'Experience (52 months)'.
-SUFFIX_PATTERN = re.compile(r"\b(?:continued|cont['’]?d|cont)\W*$|\([^()]*\)$")
+# As in '2. Experience', 'Experience, continued' and 'Experience (52 months)'.
+AFFIX_PATTERN = re.compile(r"^0?\d\W|\b(?:continued|cont['’]?d|cont)\W*$|\([^()]*\)$")
+# Only capitals tell a heading that ends in 'leadership' from a sub-heading within a job.
+OPEN_HEADING_PATTERN = re.compile(
+    r"(?:(?:[A-Z][\w-]*,?|and|&|/) ){1,4}"
+    r"(?:Experience|EXPERIENCE|LEADERSHIP|ACTIVITIES|INVOLVEMENT|SKILLS|INTERESTS):?"
+)
+SUBHEADING_PATTERN = re.compile(
+    r"(?:key|select(?:ed)?) (?!experience)"
+    r"|responsibilities|achievements|accomplishments|highlights",
+    re.IGNORECASE,
+)
 # These make a section one of jobs, even beside 'leadership' or 'service'.
 EMPLOYMENT_WORDS = {"work", "professional", "employment", "military", "career", "internships"}
 EXPERIENCE_NOUNS = {"experience", "experiences", "employment", "appointments"}
@@ -51,7 +61,18 @@ def _classify_letters(letters: str) -> SectionKind | None:
 
 
 def classify_heading(text: str) -> SectionKind | None:
-    """Return the kind of section that `text` names, if all its words are heading words."""
-    if len(text) > MAX_HEADING_LENGTH or re.search(r"\d\d\d|: ?\S|\t", text):
+    """Return the kind of section that `text` names, or None if its words are not a heading's."""
+    if len(text) > MAX_HEADING_LENGTH or re.search(r": ?\S|\t", text):
         return None
-    return _classify_letters(re.sub(r"[^a-z]", "", SUFFIX_PATTERN.sub("", fold_text(text))))
+    folded_text = AFFIX_PATTERN.sub("", fold_text(text))
+    return _classify_letters(re.sub(r"[\W_]", "", folded_text)) or _classify_by_last_word(text)
+
+
+def _classify_by_last_word(text: str) -> SectionKind | None:
+    """Classify a heading with an unlisted modifier, such as 'Investment Experience'."""
+    if not OPEN_HEADING_PATTERN.fullmatch(text):
+        return None
+    words = split_words(text)
+    if not TITLE_WORDS.isdisjoint(set(words).difference(ALL_WORDS)):
+        return None
+    return _classify_letters("".join(word for word in words if word in ALL_WORDS))

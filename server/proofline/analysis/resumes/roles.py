@@ -93,7 +93,14 @@ class FieldScorer:
 def _get_format(text: Line, header: Header) -> object:
     is_first = text is header.texts[0]
     has_dates, has_location = header.dates is not None, header.location is not None
-    return (text.style, text.text.isupper(), is_first, has_dates, has_location)
+    return (
+        text.style,
+        text.text.isupper(),
+        is_first,
+        has_dates,
+        has_location,
+        "\t" in header.line.text,
+    )
 
 
 def split_role_and_organization(

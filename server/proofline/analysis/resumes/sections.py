@@ -5,10 +5,12 @@ from dataclasses import dataclass, field, replace
 from statistics import median
 from typing import NamedTuple
 
-from proofline.analysis.resumes.dates import find_date_ranges
-from proofline.analysis.resumes.headings import SectionKind, classify_heading
+from proofline.analysis.resumes.dates import find_date_ranges, is_date_only
+from proofline.analysis.resumes.headings import SUBHEADING_PATTERN, SectionKind, classify_heading
 from proofline.analysis.resumes.lines import Line
+from proofline.analysis.resumes.locations import is_location
 from proofline.analysis.resumes.roles import CERTAIN_SCORE, score_job_words
+from proofline.analysis.resumes.vocabulary import is_sentence_case
 
 ENTRY_KINDS = ("experience", "education", "activity")
 MAX_UNKNOWN_HEADING_WORD_COUNT = 5
@@ -16,10 +18,6 @@ MAX_UNKNOWN_HEADING_WORD_COUNT = 5
 RUN_IN_LABEL_PATTERN = re.compile(
     r"(?:education|experience|community|personal|additional)(?= [A-Z\d])"
     r"|(?:EDUCATION|EXPERIENCE)(?= \d| [A-Z][a-z]| [A-Z]{2,} [A-Z]{2})"
-)
-SUBHEADING_PATTERN = re.compile(
-    r"(?:key|select(?:ed)?) (?!experience)|responsibilities|achievements|accomplishments|highlights",
-    re.IGNORECASE,
 )
 
 
@@ -46,13 +44,15 @@ def split_sections(lines: list[Line]) -> list[Section]:
     formats = _find_heading_formats(labels)
     exclusive_formats = _find_exclusive_formats(lines, formats)
     sections = [Section(None)]
-    for line, label in zip(lines, labels, strict=True):
+    for line, label, next_line in zip(lines, labels, [*lines[1:], None], strict=True):
         if line.starts_column:
             sections.append(Section(None))
         section = sections[-1]
         kind = classify_heading(label.text)
         if kind is not None:
-            is_heading = _is_known_heading(line, label, section, formats)
+            is_heading = _judge_by_context(line, label, next_line, section)
+            if is_heading is None:
+                is_heading = _has_heading_format(line, label, section, formats)
         else:
             is_heading = bool(section.heading) and _is_unknown_heading(line, exclusive_formats)
         if not is_heading:
@@ -83,17 +83,32 @@ def _join_wrapped_labels(lines: list[Line]) -> list[Line]:
     lines = list(lines)
     for index in range(len(lines) - 1):
         first, second = lines[index : index + 2]
-        first_label, tab, remainder = first.text.partition("\t")
-        second_label = second.text.partition("\t")[0]
-        label = f"{first_label} {second_label}"
-        is_complete = classify_heading(first_label) and classify_heading(second_label)
-        if first.text and first.style == second.style and classify_heading(label):
-            if first.is_bullet or second.is_bullet or (is_complete and not tab):
-                continue
+        if first.text and _is_wrapped_label(first, second):
+            first_label, tab, remainder = first.text.partition("\t")
+            second_label = second.text.partition("\t")[0]
             styles = (first.style,) * (len(second_label) + 1) + first.styles
-            lines[index] = replace(first, text=label + tab + remainder, styles=styles)
+            text = f"{first_label} {second_label}{tab}{remainder}"
+            lines[index] = replace(first, text=text, styles=styles)
             lines[index + 1] = second.slice_text(len(second_label))
     return [line for line in lines if line.text]
+
+
+def _is_wrapped_label(first: Line, second: Line) -> bool:
+    first_label, tab, remainder = first.text.partition("\t")
+    second_label = second.text.partition("\t")[0]
+    if (
+        first.is_bullet
+        or second.is_bullet
+        or first.style != second.style
+        or is_date_only(remainder)
+    ):
+        return False
+    if not classify_heading(f"{first_label} {second_label}"):
+        return False
+    if first_label.isupper() != second_label.isupper() or len(first_label) <= len("MBA"):
+        return False
+    is_prominent = first.style.is_bold or first_label.isupper()
+    return bool(tab) or (is_prominent and not classify_heading(first_label))
 
 
 def _get_format(label: Line) -> HeadingFormat:
@@ -107,7 +122,7 @@ def _find_heading_formats(labels: list[Line]) -> set[HeadingFormat]:
     """Return the formats of the first Experience heading and the first Education heading."""
     formats: dict[SectionKind | None, HeadingFormat] = {}
     for label in labels:
-        if not label.is_bullet:
+        if not label.is_bullet and not SUBHEADING_PATTERN.match(label.text):
             formats.setdefault(classify_heading(label.text), _get_format(label))
     return {formats[kind] for kind in ("experience", "education") if kind in formats}
 
@@ -115,7 +130,7 @@ def _find_heading_formats(labels: list[Line]) -> set[HeadingFormat]:
 def _find_exclusive_formats(lines: list[Line], formats: set[HeadingFormat]) -> set[HeadingFormat]:
     """Return the `formats` that headings do not share with employers, titles or body text."""
     body_size = median(line.style.size for line in lines)
-    shared_formats = set()
+    shared_formats: set[HeadingFormat] = set()
     opens_entries = False
     for line in lines:
         label = _get_label(line)
@@ -138,7 +153,26 @@ def _is_entry_header(line: Line) -> bool:
     return has_dates or (len(line.text) < 60 and score_job_words(line.text) >= CERTAIN_SCORE)
 
 
-def _is_known_heading(
+def _judge_by_context(
+    line: Line, label: Line, next_line: Line | None, section: Section
+) -> bool | None:
+    """Whether `label` is a heading, if its neighbors in an Experience section settle that."""
+    if section.kind != "experience" or next_line is None or line.is_bullet:
+        return None
+    kind = classify_heading(label.text)
+    remainder = line.text[len(label.text) :].strip()
+    if kind not in ("education", "activity"):
+        # 'Summer Internship' has dates beside it, and 'Deal Experience' has bullets below it.
+        is_title = is_date_only(remainder) or is_location(remainder)
+        is_subheading = kind == "experience" and not remainder and next_line.is_bullet
+        return False if is_title or is_subheading else None
+    is_bare = not remainder and label.text[0].isupper() and label.text[-1].isalpha()
+    opens_entry = not next_line.is_bullet and not is_sentence_case(next_line.text)
+    is_heading = is_bare and opens_entry and section.lines and section.lines[-1].is_bullet
+    return True if is_heading and not SUBHEADING_PATTERN.match(label.text) else None
+
+
+def _has_heading_format(
     line: Line, label: Line, section: Section, formats: set[HeadingFormat]
 ) -> bool:
     """Tell a heading from a job's sub-heading or a list item that uses the same words."""

@@ -51,7 +51,7 @@ def read_docx_lines(content: bytes) -> list[Line]:
         """Return the distinct lines of the headers or footers, which sections often repeat."""
         relationships = document.part.rels.values()
         parts = [item.target_part for item in relationships if item.reltype == relationship_type]
-        lines = [line for part in parts for line in _read_blocks(part.element, styles)]  # type: ignore[attr-defined]
+        lines = [line for part in parts for line in _read_blocks(part.element, styles)]
         return list({line.text: line for line in lines}.values())
 
     body_lines = join_text_lines(_read_blocks(document.element.body, styles), may_be_wrapped=False)

@@ -122,7 +122,7 @@ def _resolve_glyph_name(name: str) -> str:
 
 def _get_value(dictionary: Any, key: str, default: Any) -> Any:  # noqa: ANN401
     # Unlike indexing, DictionaryObject.get does not resolve an indirect reference.
-    return dictionary[key] if key in dictionary else default  # noqa: SIM401
+    return dictionary[key] if key in dictionary else default
 
 
 def _read_widths(font: DictionaryObject) -> dict[int, float]:
