@@ -65,6 +65,8 @@ def _read_sections(sections: list[Section]) -> Iterator[Requirement]:
             texts = []
         else:
             texts = list(_read_lists(section.lines, _get_min_share(section, parent_kind)))
+            if section.kind == "unknown" and section.lines and not texts:
+                parent_kind = "unknown"
         for text in texts:
             yield _build_requirement(text, is_in_preferred_section=parent_kind == "preferred")
 

@@ -6,7 +6,7 @@ from functools import lru_cache
 from itertools import pairwise
 from typing import NamedTuple
 
-from proofline.analysis.lexicon import find_skills
+from proofline.analysis.lexicon import find_skills, get_skill_kind
 from proofline.analysis.postings.sentences import split_sentences
 from proofline.analysis.postings.vocabulary import compile_patterns, load_words
 
@@ -102,7 +102,14 @@ def _find_phrases(
     if cue is _ACTIVITY_CUE or phrase.term.partition(" ")[0].endswith("ing"):
         return [phrase]
     if "," in phrase.term or _overlaps(phrase, mentions) or len(names) > 1:
-        return [item for item in items if len(item.term.split()) <= _MAX_LIST_ITEM_WORD_COUNT]
+        # In "data quality, governance and lineage" a single word makes no sense by itself.
+        min_word_count = 1 if _DISJUNCTION.search(phrase.term) else 2
+        return [
+            item
+            for item in items
+            if item in names
+            or min_word_count <= len(item.term.split()) <= _MAX_LIST_ITEM_WORD_COUNT
+        ]
     return [phrase]
 
 
@@ -124,13 +131,19 @@ def _group_mentions(text: str, mentions: list[_Mention]) -> Iterator[Subject]:
     for run in _split_lists(text, mentions):
         start, end = run[0].start, run[-1].end
         lead_in = text[max(0, start - _MAX_LIST_GAP_LENGTH) : end]
-        terms = tuple(dict.fromkeys(mention.term for mention in run))
+        terms = tuple(dict.fromkeys(mention.term for mention in _omit_category(text, run)))
         gaps = " ".join(text[left.end : right.start] for left, right in pairwise(run))
         is_open_list = _OPEN_LIST_END.match(text, end) and " and " not in gaps
         if _DISJUNCTION.search(gaps) or _EXAMPLE_CUE.search(lead_in) or is_open_list:
             yield terms
         else:
             yield from ((term,) for term in terms)
+
+
+def _omit_category(text: str, run: list[_Mention]) -> list[_Mention]:
+    """In "cloud platforms such as AWS or Azure", the examples are what to ask about."""
+    has_examples = len(run) > 1 and _EXAMPLE_CUE.search(text, run[0].end, run[1].start)
+    return run[1:] if has_examples and not get_skill_kind(run[0].term) else run
 
 
 def _split_lists(text: str, mentions: list[_Mention]) -> list[list[_Mention]]:

@@ -12,6 +12,9 @@ from proofline.analysis.postings.subjects import find_subjects
         ("Design tools such as Figma and Zeplin", [("Figma", "Zeplin")]),
         ("Experience with cold chain compliance is a plus", [("cold chain compliance",)]),
         ("Experience running retail pilots", [("Retail",)]),
+        ("Experience delivering end-to-end audits", [("delivering end-to-end audits",)]),
+        ("Experience with cloud vendors such as AWS or Azure", [("AWS", "Azure")]),
+        ("Knowledge of SQL, lineage and metadata catalogs", [("SQL",), ("metadata catalogs",)]),
         ("Experience opening new restaurants", [("opening new restaurants",)]),
         ("Degree in Statistics or Accounting and 2 years of experience with SQL", [("SQL",)]),
         (

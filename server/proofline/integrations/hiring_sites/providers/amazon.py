@@ -45,7 +45,6 @@ def list_postings(fetcher: Fetcher, board_id: str) -> list[ListedPosting]:
                 "normalized_country_code[]": board_id,
                 "result_limit": _PAGE_SIZE,
                 "offset": offset,
-                "sort": "recent",
             }
         )
         page = fetcher.fetch_json(f"{_HOST}/en/search.json?{parameters}", is_listing=True)

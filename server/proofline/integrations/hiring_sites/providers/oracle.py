@@ -58,7 +58,7 @@ def list_postings(fetcher: Fetcher, board_id: str) -> list[ListedPosting]:
         finder = f"findReqs;siteNumber={site},limit={_PAGE_SIZE},offset={offset}{keyword}"
         page = fetcher.fetch_json(
             f"https://{host}/{_API_PATH}/recruitingCEJobRequisitions"
-            f"?onlyData=true&expand=requisitionList.secondaryLocations&finder={finder}",
+            f"?onlyData=true&expand=requisitionList&finder={finder}",
             is_listing=True,
         )
         return [
