@@ -1,7 +1,7 @@
 """Separates what a letter sentence says about the candidate from what it says about the role."""
 
 from proofline.analysis.tracing.models import PostingContext
-from proofline.analysis.tracing.passage import Passage
+from proofline.analysis.tracing.passage import Passage, parse_passage
 
 _PREPOSITIONS_OF_EMPLOYMENT = ("at", "for", "with", "joined")
 
@@ -65,6 +65,13 @@ def _find_phrase_cues(line: Passage, evidence: Passage) -> dict[int, bool]:
         is_fact_word = line.is_content(cue.start) and line.tokens[cue.start].stem in evidence.stems
         if cue.end - cue.start > 1 or not (is_fact_word or _is_reported_in_past(line, cue.start)):
             cues.update(dict.fromkeys(range(cue.start, cue.end), False))
+    # In "bring my skills to your team", only what is brought is a claim.
+    for cue in line.get_mentions("claim_cue"):
+        if line.get_word(cue.start) in ("bring", "bringing"):
+            following_indexes = range(cue.end, line.get_clause(cue.start).stop)
+            recipients = [index for index in following_indexes if line.get_word(index) == "to"]
+            if line.tokens[cue.start].stem not in evidence.stems:
+                cues.update(dict.fromkeys(recipients[-1:], False))
     return cues
 
 
@@ -75,7 +82,7 @@ def _find_posting_cues(line: Passage, posting: PostingContext) -> dict[int, bool
         if line.get_word(indexes.start - 1) in ("the", "your", "this")
         and line.get_word(indexes.start - 2) not in ("as", "was")
     }
-    company = Passage(posting.company)
+    company = parse_passage(posting.company)
     short_name = company.get_stems(company.get_content(range(len(company.tokens)), 1))
     for index, token in enumerate(line.tokens):
         if token.stem not in short_name or not (token.is_capitalized or posting.company.islower()):

@@ -6,7 +6,7 @@ from proofline.analysis.lexicon import find_skills
 from proofline.analysis.tracing.claims import find_claim_indexes
 from proofline.analysis.tracing.measurement import Measurement, list_measurements
 from proofline.analysis.tracing.models import CitedFact, Finding, LineKind, PostingContext
-from proofline.analysis.tracing.passage import Passage
+from proofline.analysis.tracing.passage import Passage, parse_passage
 from proofline.analysis.tracing.support import find_paraphrased_indexes, find_stated_indexes
 from proofline.analysis.tracing.vocabulary import Mention
 
@@ -35,8 +35,8 @@ class CheckContext:
         self.posting = posting
         self.printed_under = printed_under
         self.line = line
-        self.evidence = Passage("\n".join(fact.text for fact in facts))
-        self.headings = Passage(
+        self.evidence = parse_passage("\n".join(fact.text for fact in facts))
+        self.headings = parse_passage(
             "\n".join(name for fact in facts for name in (fact.employer, fact.title) if name)
         )
 
@@ -97,7 +97,7 @@ class CheckContext:
     @cached_property
     def _posting_indexes(self) -> set[int]:
         posting = self.posting
-        summary = Passage("\n".join((posting.company, posting.title, *posting.keywords)))
+        summary = parse_passage("\n".join((posting.company, posting.title, *posting.keywords)))
         return find_stated_indexes(self.line, summary)
 
     @cached_property

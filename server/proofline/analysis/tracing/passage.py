@@ -3,6 +3,7 @@ import unicodedata
 from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
+from functools import lru_cache
 from itertools import islice
 
 from proofline.analysis.tracing.date_parser import parse_dates
@@ -11,7 +12,7 @@ from proofline.analysis.tracing.tokens import fold_characters, tokenize
 from proofline.analysis.tracing.vocabulary import Group, Mention, find_mentions
 
 _SENTENCE_BREAK = re.compile(r"[;\n!?|•]|\.\s")
-_CLAUSE_BREAK = re.compile(r"[,:()—]| [-–] ")
+_BREAK = re.compile(rf"{_SENTENCE_BREAK.pattern}|[,:()—]| [-–] ")
 
 
 class Passage:
@@ -30,6 +31,11 @@ class Passage:
         self.indexes_by_stem: dict[str, list[int]] = {}
         for index, token in enumerate(self.tokens):
             self.indexes_by_stem.setdefault(token.stem, []).append(index)
+
+        gaps = map(self.get_gap, range(len(self.tokens)))
+        self._break_indexes = {
+            index for index, gap in enumerate(gaps) if gap != " " and _BREAK.search(gap)
+        }
 
         self.sources: list[set[str | Group]] = [set() for _ in self.tokens]
         self._mentions: dict[str, list[Mention]] = defaultdict(list)
@@ -154,7 +160,7 @@ class Passage:
     def _add_mention(self, mention: Mention) -> None:
         source = mention.source
         indexes = range(mention.start, mention.end)
-        if any(self._is_punctuated(index) for index in indexes[1:]):
+        if len(indexes) > 1 and not self._break_indexes.isdisjoint(indexes[1:]):
             return
         for index in indexes:
             self.sources[index].add(source)
@@ -162,17 +168,13 @@ class Passage:
             self.groups.add(source)
         self._mentions[source.table if isinstance(source, Group) else source].append(mention)
 
-    def _is_punctuated(self, index: int) -> bool:
-        gap = self.get_gap(index)
-        return bool(_SENTENCE_BREAK.search(gap) or _CLAUSE_BREAK.search(gap))
-
     def _split_clauses(self) -> None:
         starts: list[int] = []
         sentence_number = 0
         for index in range(len(self.tokens)):
-            if index == 0 or self._is_punctuated(index) or self._opens_clause(index):
+            if index == 0 or index in self._break_indexes or self._opens_clause(index):
                 starts.append(index)
-            sentence_number += bool(_SENTENCE_BREAK.search(self.get_gap(index)))
+                sentence_number += bool(_SENTENCE_BREAK.search(self.get_gap(index)))
             self.sentence_numbers.append(sentence_number)
             self._clause_numbers.append(len(starts) - 1)
         self.clauses = list(map(range, starts, [*starts[1:], len(self.tokens)]))
@@ -183,3 +185,9 @@ class Passage:
         if not self.is_listed(index, "verb_connector") or index + 1 == len(self.tokens):
             return False
         return self.tokens[index + 1].is_verb_form or self.is_listed(index + 1, "predicate_opener")
+
+
+@lru_cache(maxsize=256)
+def parse_passage(text: str) -> Passage:
+    """Return a shared Passage: the lines of a draft repeat the same facts, headings and posting."""
+    return Passage(text)

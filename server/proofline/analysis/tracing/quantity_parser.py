@@ -25,9 +25,15 @@ def _invert_table(table_name: str) -> dict[str, frozenset[str]]:
 
 
 def _build_alternation(phrases: Iterable[str]) -> str:
-    longest_first = sorted(phrases, key=len, reverse=True)
-    patterns = ("[ -]".join(map(re.escape, phrase.split())) for phrase in longest_first)
-    return f"(?:{'|'.join(patterns)})"
+    """Match the longest phrase. Grouping by first character spares the engine most branches."""
+    endings_by_initial: dict[str, list[str]] = {}
+    for phrase in sorted(phrases, key=len, reverse=True):
+        ending = "[ -]".join(map(re.escape, phrase[1:].split(" ")))
+        endings_by_initial.setdefault(re.escape(phrase[0]), []).append(ending)
+    groups = (
+        f"{initial}(?:{'|'.join(endings)})" for initial, endings in endings_by_initial.items()
+    )
+    return f"(?:{'|'.join(groups)})"
 
 
 _CARDINALS = _expand_keys("cardinals")

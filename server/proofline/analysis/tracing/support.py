@@ -52,13 +52,16 @@ def find_paraphrased_indexes(line: Passage, source: Passage) -> set[int]:
                 or stem[:_MIN_ROOT_LENGTH] in stems
             )
         )
-        has_synonym = not source.groups.isdisjoint(line.get_groups(index, "synonyms"))
-        has_special_case = any(
-            group.side == 0 and group.get_other_side() in source.groups
-            for group in line.get_groups(index, "implications")
-        )
-        if is_cognate or has_synonym or has_special_case:
+        if is_cognate:
             paraphrased.add(index)
+
+    general_terms = {group.get_other_side() for group in source.groups if group.side == 1}
+    for mention in line.get_mentions("synonyms"):
+        if mention.source in source.groups:
+            paraphrased.update(range(mention.start, mention.end))
+    for mention in line.get_mentions("implications"):
+        if mention.source in general_terms:
+            paraphrased.update(range(mention.start, mention.end))
     return paraphrased
 
 

@@ -1,7 +1,7 @@
 import re
 import unicodedata
-from dataclasses import dataclass
 from functools import lru_cache
+from typing import NamedTuple
 
 from proofline.analysis.lexicon import stem_word
 from proofline.analysis.tracing.data_files import read_table
@@ -30,8 +30,7 @@ _CHARACTER_FOLDING = str.maketrans(
 )
 
 
-@dataclass(frozen=True, slots=True)
-class Token:
+class Token(NamedTuple):
     text: str
     word: str
     stem: str

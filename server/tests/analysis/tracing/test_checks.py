@@ -139,6 +139,7 @@ def test_line_past_the_number_limit_is_flagged_unchecked():
         "As a Strategy Manager at The Larch Group, I would start with pricing.",
         "Hi [name], I also worked at [employer] and would love 15 minutes of your time.",
         "Hi [name], I'm a fellow [school] alum.",
+        "I hope to bring my experience to the pricing team at The Larch Group.",
         "Thank you for your consideration.",
     ],
 )

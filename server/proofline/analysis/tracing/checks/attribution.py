@@ -4,7 +4,7 @@ from collections.abc import Iterator
 
 from proofline.analysis.tracing.context import CheckContext
 from proofline.analysis.tracing.models import Finding
-from proofline.analysis.tracing.passage import Passage
+from proofline.analysis.tracing.passage import Passage, parse_passage
 from proofline.analysis.tracing.tokens import fold_characters, tokenize
 
 _MOVED_RESULT = "“{text}” is from your time at {fact_text}."
@@ -68,7 +68,9 @@ def _is_school(context: CheckContext, employer: str) -> bool:
     """Match a school that the line names with its degree, as a status rather than a workplace."""
     titles = (fact.title or "" for fact in context.facts if fact.employer == employer)
     names_degree = context.line.get_mentions("degree") or "student" in context.line.stems
-    return bool(names_degree) and any(Passage(title).get_mentions("degree") for title in titles)
+    return bool(names_degree) and any(
+        parse_passage(title).get_mentions("degree") for title in titles
+    )
 
 
 def _find_employer_mentions(context: CheckContext, employers: list[str]) -> dict[int, str]:

@@ -27,11 +27,9 @@ def _is_exempt(context: CheckContext, measurement: Measurement) -> bool:
         return True
     if start in context.claim_indexes:
         # "One year" restates "a year", and "two" restates "both".
-        is_one_period = (
-            quantity.is_duration
-            and quantity.value == 1
-            and measurement.indexes[-1] in context.stated_indexes
-        )
+        unit_indexes = context.find_evidence_indexes([measurement.indexes[-1]])
+        has_uncounted_unit = not context.evidence.numeric_indexes.issuperset(unit_indexes)
+        is_one_period = quantity.is_duration and quantity.value == 1 and has_uncounted_unit
         return is_one_period or (measurement.text == "two" and "both" in context.evidence.stems)
 
     nearby_indexes = range(start - _MEETING_DISTANCE, start + _MEETING_DISTANCE)

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 
 from proofline.analysis.tracing.context import CheckContext
 from proofline.analysis.tracing.models import Finding, LineKind
-from proofline.analysis.tracing.passage import Passage
+from proofline.analysis.tracing.passage import Passage, parse_passage
 from proofline.analysis.tracing.support import find_stated_indexes
 
 _MAX_TITLE_LENGTH = 6
@@ -12,7 +12,7 @@ _ARTICLES = ("a", "an", "the", "its", "their")
 
 
 def check_titles(context: CheckContext) -> Iterator[Finding]:
-    titles = [Passage(fact.title) for fact in context.facts if fact.title]
+    titles = [parse_passage(fact.title) for fact in context.facts if fact.title]
     for indexes in _find_claimed_titles(context):
         if _is_in_fact_text(context, indexes) or any(
             _is_same_title(context, indexes, title) for title in titles
@@ -119,7 +119,7 @@ def _is_in_fact_text(context: CheckContext, indexes: range) -> bool:
 def _is_same_title(context: CheckContext, indexes: range, title: Passage) -> bool:
     line = context.line
     # The employer's name may describe the title: "Microfinance branch manager", "Head of Acme".
-    employers = Passage("\n".join(fact.employer or "" for fact in context.facts))
+    employers = parse_passage("\n".join(fact.employer or "" for fact in context.facts))
     stated_indexes = find_stated_indexes(line, title) | {
         index
         for index in find_stated_indexes(line, employers)
