@@ -4,10 +4,13 @@ import {Badge, InitialAvatar, Text, Touchable} from '../../components';
 import {radii, sizes, spacing} from '../../theme';
 import {formatShortDate} from '../../utils/calendarDates';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function ContactRow({contact, isPending, onEdit, onToggleReplied}) {
   const {t} = useTranslation('outreach');
   const {name, connection, contactedOn, replied} = contact;
-  const details = `${t(`connections.${connection}`)} · ${formatShortDate(contactedOn)}`;
+  const date = formatShortDate(contactedOn).replaceAll(' ', NO_BREAK_SPACE);
+  const details = `${t(`connections.${connection}`)} · ${date}`;
 
   return (
     <View style={styles.row}>

@@ -19,7 +19,9 @@ export function useStageChange({id, stage, appliedAt, hasFollowedUp}) {
   const offerUndo = changed => {
     const sameStageKey = changed.appliedAt === appliedAt ? 'stage.followedUp' : 'stage.dateChanged';
     const key = changed.stage === stage ? sameStageKey : 'stage.moved';
-    showSnackbar(t(key, {stage: t(`stages.${changed.stage}`)}), {onUndo: undoChange});
+    showSnackbar(t(key, {company: changed.company, stage: t(`stages.${changed.stage}`)}), {
+      onUndo: undoChange,
+    });
   };
 
   const changeStage = change => mutation.mutateAsync(change).then(offerUndo, showFailure);
