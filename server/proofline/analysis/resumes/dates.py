@@ -62,6 +62,11 @@ class DateRange:
     def is_lone_date(self) -> bool:
         return self.start == self.end
 
+    def encloses(self, other: "DateRange") -> bool:
+        """Compare years only, since one of the ranges may state no months."""
+        end, other_end = (item.end or "9999" for item in (self, other))
+        return self.start[:4] <= other.start[:4] and other_end[:4] <= end[:4]
+
 
 def find_date_ranges(text: str) -> list[DateRange]:
     return [_build_date_range(match) for match in DATE_RANGE_PATTERN.finditer(text)]

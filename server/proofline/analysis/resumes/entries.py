@@ -164,6 +164,9 @@ def _starts_entry(
     entry: Entry, item: ScoredHeader, next_item: ScoredHeader | None, is_organization_first: bool
 ) -> bool:
     dates = item.header.dates
+    # An entry has two ranges only if one is the organization's, which spans the role's.
+    if dates and entry.dates and not (dates.encloses(entry.dates) or entry.dates.encloses(dates)):
+        return bool(entry.role or entry.organization)
     if item.role and entry.role:
         is_second_line = not dates and not item.organization and next_item is None
         return not (is_second_line and not entry.organization)

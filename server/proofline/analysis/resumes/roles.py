@@ -121,7 +121,8 @@ def split_role_and_organization(
         if fold_text(next_phrase) in LEGAL_SUFFIXES:
             continue
         head_score, tail_score = score_words(head.text), score_words(tail.text)
-        is_restyled = head.styles[-1] != tail.style or head.text.isupper() != tail.text.isupper()
+        is_recased = head.text.isupper() != tail.text.isupper()
+        is_restyled = is_recased or len(set(text.styles[start - 1 : end + 1])) > 1
         is_unclear = (
             max(head_score, tail_score) <= 0 or min(head_score, tail_score) >= CERTAIN_SCORE
         )

@@ -139,7 +139,9 @@ def _find_exclusive_formats(lines: list[Line], formats: set[HeadingFormat]) -> s
         if content.text and (opens_entries or _is_entry_header(content)):
             cells = re.finditer(r"[^\t]+", content.text)
             shared_formats.update(_get_format(content.slice_text(*cell.span())) for cell in cells)
-        opens_entries = kind in ENTRY_KINDS and not content.text
+        # An entry's header starts after its heading, and goes on after a title alone in its line.
+        is_title = not line.is_bullet and "\t" not in content.text and _is_entry_header(content)
+        opens_entries = (kind in ENTRY_KINDS and not content.text) or (opens_entries and is_title)
     # Without font sizes, a name in capitals looks like a heading.
     return {
         item

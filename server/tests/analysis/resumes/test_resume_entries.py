@@ -156,3 +156,14 @@ def test_deal_list_stays_within_its_job():
     )
 
     assert [len(job.bullets) for job in resume.jobs] == [3]
+
+
+def test_adjacent_one_line_degrees_are_separate_entries():
+    resume = parse_resume_text(
+        "EDUCATION\nINSEAD – MBA\t2025 – 2027\nRice University – B.A.\t2012 – 2016\n" + JOB
+    )
+
+    assert [(item.school, item.degree) for item in resume.education] == [
+        ("INSEAD", "MBA"),
+        ("Rice University", "B.A."),
+    ]

@@ -73,3 +73,7 @@ def test_reads_page_that_is_stored_sideways():
     writer.pages[0].rotate(90)
 
     assert list_headers(parse_resume_file(save_pdf(writer))) == EXPECTED_HEADERS
+
+
+def test_skips_malformed_operators():
+    assert list_headers(parse_page("/Missing Do", "1 0 cm", "BT Td ET")) == EXPECTED_HEADERS

@@ -1,5 +1,6 @@
 """Positions each glyph of a PDF page by following the page's text operators."""
 
+import contextlib
 import math
 from collections import defaultdict
 from dataclasses import dataclass, replace
@@ -79,16 +80,18 @@ class PageInterpreter:
 
     def _run_content(self, content: ContentStream, resources: Any, depth: int) -> None:  # noqa: ANN401
         for operands, operator in content.operations:
-            if operator == b"Tf":
-                self._set_font(resources["/Font"][operands[0]], float(operands[1]))
-            elif operator == b"Do":
-                self._run_form(resources["/XObject"][operands[0]], resources, depth)
-            elif operator in (b"BDC", b"BMC", b"EMC"):
-                self._run_marked_content_operator(operator, operands)
-            elif operator[:1] in b"T'\"" or operator == b"BT":
-                self._run_text_operator(operator, operands)
-            else:
-                self._run_graphics_operator(operator, operands)
+            # PDF viewers skip an operator with a missing resource or bad operands, too.
+            with contextlib.suppress(LookupError, TypeError, ValueError):
+                if operator == b"Tf":
+                    self._set_font(resources["/Font"][operands[0]], float(operands[1]))
+                elif operator == b"Do":
+                    self._run_form(resources["/XObject"][operands[0]], resources, depth)
+                elif operator in (b"BDC", b"BMC", b"EMC"):
+                    self._run_marked_content_operator(operator, operands)
+                elif operator[:1] in b"T'\"" or operator == b"BT":
+                    self._run_text_operator(operator, operands)
+                else:
+                    self._run_graphics_operator(operator, operands)
 
     def _run_form(self, form: Any, resources: Any, depth: int) -> None:  # noqa: ANN401
         if form["/Subtype"] != "/Form" or depth >= MAX_FORM_DEPTH:
