@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {Button, Divider, Illustration, Logo, Screen, SectionLabel} from '../../components';
 import {ROUTES} from '../../navigation/routes';
 import {useFactsQuery} from '../../queries/facts';
-import {useSignOutMutation} from '../../queries/session';
 import {spacing} from '../../theme';
 import {hasEntries} from '../facts/cards/cardModel';
+import {AccountMenuButton} from '../settings/AccountMenuButton';
 import {FeatureRow} from './FeatureRow';
 import {PageHeading} from './PageHeading';
 
@@ -15,7 +15,6 @@ const GUARANTEE_ICONS = {invent: 'shield-check-outline', submit: 'send-lock-outl
 
 export function WelcomeScreen({navigation}) {
   const {t} = useTranslation('onboarding');
-  const signOut = useSignOutMutation();
   const {data: factBase} = useFactsQuery();
   const isReviewStarted = Boolean(factBase) && hasEntries(factBase);
 
@@ -45,15 +44,7 @@ export function WelcomeScreen({navigation}) {
           <Logo />
         </View>
       }
-      headerRight={
-        <Button
-          compact
-          variant="text"
-          label={t('welcome.signOut')}
-          loading={signOut.isPending}
-          onPress={() => signOut.mutate()}
-        />
-      }
+      headerRight={<AccountMenuButton />}
       contentStyle={styles.content}
       footer={
         <Button
