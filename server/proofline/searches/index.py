@@ -49,7 +49,7 @@ def replace_postings(session: Session, *, board_id: int, postings: Iterable[List
     if term_rows := [
         term_row for row in new_rows for term_row in _build_term_rows(ids[row["content_hash"]], row)
     ]:
-        session.execute(insert(IndexedTerm), term_rows)
+        session.connection().execute(insert(IndexedTerm), term_rows)
 
 
 def find_candidates(

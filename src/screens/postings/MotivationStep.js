@@ -1,22 +1,14 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {
-  Card,
-  CreditPill,
-  DiscardSheet,
-  FormTextField,
-  Hint,
-  Screen,
-  SectionLabel,
-  Text,
-} from '../../components';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {Card, CreditPill, DiscardSheet, Hint, Screen, SectionLabel} from '../../components';
 import {useUnsavedEditsGuard} from '../../hooks/useUnsavedEditsGuard';
 import {useUpdatePostingMutation} from '../../queries/postings';
 import {ConsentSheet} from './ConsentSheet';
 import {createAnswerSchema} from './createAnswerSchema';
 import {DraftButton} from './DraftButton';
+import {PromptField} from './PromptField';
+import {useScrollToField} from './useScrollToField';
 import {useStartDraft} from './useStartDraft';
 
 export function MotivationStep({posting, queuedUrl, notice}) {
@@ -32,8 +24,7 @@ export function MotivationStep({posting, queuedUrl, notice}) {
   });
   const isPending = update.isPending || draft.isPending;
   const {discardSheetProps, allowLeaving} = useUnsavedEditsGuard(isUnsaved(form.values));
-  const prompt = t('motivation.prompt', {company: posting.company});
-  useAnnouncement(prompt);
+  const {scrollRef, onFieldLayout} = useScrollToField();
 
   const footer = (
     <DraftButton
@@ -47,6 +38,7 @@ export function MotivationStep({posting, queuedUrl, notice}) {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       title={t('motivation.header')}
       subtitle={t('motivation.optional')}
       headerRight={<CreditPill />}
@@ -54,12 +46,9 @@ export function MotivationStep({posting, queuedUrl, notice}) {
       footer={footer}>
       <Card>
         <SectionLabel>{t('motivation.purpose')}</SectionLabel>
-        <Text role="heading" variant="title">
-          {prompt}
-        </Text>
-        <FormTextField
-          hideLabel
-          multiline
+        <PromptField
+          prompt={t('motivation.prompt', {company: posting.company})}
+          onLayout={onFieldLayout}
           form={form}
           name="motivation"
           label={t('motivation.title')}

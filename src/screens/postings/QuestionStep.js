@@ -7,7 +7,6 @@ import {
   Card,
   DiscardSheet,
   ErrorNotice,
-  FormTextField,
   Hint,
   Notice,
   OptionSheet,
@@ -15,12 +14,12 @@ import {
   SectionLabel,
   SelectField,
   StepProgress,
-  Text,
 } from '../../components';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useUnsavedEditsGuard} from '../../hooks/useUnsavedEditsGuard';
 import {createAnswerSchema} from './createAnswerSchema';
+import {PromptField} from './PromptField';
+import {useScrollToField} from './useScrollToField';
 
 /** Each option's `entryIds` says where the server stores the answer. */
 function buildEntryOptions({jobs, education}, t) {
@@ -76,7 +75,7 @@ export function QuestionStep({
   const hasAnswer = Boolean(form.values.answer.trim());
   const isUnavailable = !isOnline || Boolean(pendingAnswer);
   const {discardSheetProps} = useUnsavedEditsGuard(hasAnswer);
-  useAnnouncement(question.prompt);
+  const {scrollRef, onFieldLayout} = useScrollToField();
 
   const chooseEntryAndSave = entry => {
     form.setFieldValue('entry', entry);
@@ -108,6 +107,7 @@ export function QuestionStep({
 
   return (
     <Screen
+      scrollRef={scrollRef}
       title={t('question.title')}
       subtitle={t('question.position', {current, total})}
       headerRight={
@@ -121,12 +121,9 @@ export function QuestionStep({
       <Card>
         <SectionLabel>{t('question.asksFor', {company})}</SectionLabel>
         <Notice tone="accent" title={question.requirement} />
-        <Text role="heading" variant="title">
-          {question.prompt}
-        </Text>
-        <FormTextField
-          hideLabel
-          multiline
+        <PromptField
+          prompt={question.prompt}
+          onLayout={onFieldLayout}
           form={form}
           name="answer"
           label={t('question.answerLabel')}

@@ -1,8 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {Button, Card, RoundIcon, Text} from '../../components';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {spacing} from '../../theme';
 
-/** `outcome` is "blocked", "closed" or "unreadable". */
+const ICON_BY_OUTCOME = {
+  blocked: 'lock-outline',
+  closed: 'calendar-remove-outline',
+  unreadable: 'file-question-outline',
+};
+
 export function ReadFailure({outcome, onPasteText}) {
   const {t} = useTranslation('postings');
   const title = t(`failure.${outcome}.title`);
@@ -10,13 +17,25 @@ export function ReadFailure({outcome, onPasteText}) {
   useAnnouncement(`${title}. ${message}`);
 
   return (
-    <EmptyState illustration="error" title={title} message={message}>
+    <Card>
+      <View style={styles.heading}>
+        <RoundIcon icon={ICON_BY_OUTCOME[outcome]} tone="warning" size={42} />
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <Text color="textSecondary">{message}</Text>
       <Button
-        variant="outline"
+        variant="tonal"
         icon="text-box-outline"
         label={t('pasteTextInstead')}
         onPress={onPasteText}
       />
-    </EmptyState>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  title: {flex: 1},
+});

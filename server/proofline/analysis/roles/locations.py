@@ -31,7 +31,8 @@ def parse_locations(text: str) -> tuple[Location, ...]:
     return tuple(location for segment in segments for location in _parse_segment(segment))
 
 
-def build_posting_keys(location: Location) -> set[str]:
+@lru_cache(maxsize=20_000)
+def build_posting_keys(location: Location) -> frozenset[str]:
     keys = {_build_key("metro", location.metro)} if location.metro else set()
     for scope in (location.region and f"{location.country} {location.region}", location.country):
         if scope:
@@ -41,7 +42,7 @@ def build_posting_keys(location: Location) -> set[str]:
         keys.update(_build_key("city", location.city, scope) for scope in scopes)
     if location.is_remote:
         keys.update(("remote", _build_key("remote", location.country or "unstated")))
-    return keys
+    return frozenset(keys)
 
 
 def build_target_keys(targets: Iterable[str]) -> dict[str, Location]:
