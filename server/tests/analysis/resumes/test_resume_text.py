@@ -80,3 +80,9 @@ def test_output_has_no_control_character_or_surrogate(text):
 
     texts = [resume.contact.full_name or "", *resume.other_lines, *resume.jobs[0].bullets]
     assert {"Cc", "Cs"}.isdisjoint(map(unicodedata.category, "".join(texts)))
+
+
+def test_joins_date_range_copied_as_two_rows():
+    [job] = parse_resume_text("EXPERIENCE\nMay 2019 - June\n2021\nAlder\nAnalyst").jobs
+
+    assert (job.employer, job.start_date, job.end_date) == ("Alder", "2019-05", "2021-06")

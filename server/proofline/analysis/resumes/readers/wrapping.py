@@ -57,6 +57,8 @@ def join_text_lines(rows: list[Line], *, may_be_wrapped: bool = True) -> list[Li
     )
 
     def is_continuation(first: Line, last: Line, row: Line) -> bool:
+        if not row.is_bullet and is_date_only(f"{last.text} {row.text}"):
+            return True
         if not _could_continue(first, last, row) or row.text in headings:
             return False
         needed_length = len(last.text) + len(row.text.split(" ")[0])
