@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import {runnerImport} from 'vite';
 
-import {launchChromium, printPdf} from '../dev/browser/printPdf.mjs';
+import {startPrinter} from '../dev/browser/startPrinter.mjs';
 
 const [outputDirectory] = process.argv.slice(2);
 if (!outputDirectory) {
@@ -14,14 +14,13 @@ mkdirSync(outputDirectory, {recursive: true});
 
 // The app's modules omit file extensions in imports, which Node cannot resolve.
 const {module: samples} = await runnerImport('./dev/documents/printSamples.js');
-const browser = await launchChromium();
+const {printHtml, close} = await startPrinter();
 try {
-  const printHtml = html => printPdf(browser, html);
   for await (const {name, file, pageCount, pageStyle} of samples.printSamples(printHtml)) {
     const filePath = path.join(outputDirectory, `${name}.pdf`);
     writeFileSync(filePath, file.bytes);
-    console.log(`${filePath}: ${pageCount} page, ${JSON.stringify(pageStyle)}`);
+    console.log(`${filePath}: ${pageCount} page at ${pageStyle.fontSize} pt`);
   }
 } finally {
-  await browser.close();
+  await close();
 }

@@ -1,7 +1,7 @@
 import {text} from 'node:stream/consumers';
 
 import {PAGE_COUNT_HEADER, PDF_ENDPOINT} from './pdfEndpoint.mjs';
-import {launchChromium, printPdf} from './printPdf.mjs';
+import {startPrinter} from './startPrinter.mjs';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 
@@ -15,8 +15,8 @@ function isLocalHtmlPost(request) {
 }
 
 function addPdfEndpoint(server) {
-  let browserPromise;
-  server.httpServer?.on('close', async () => (await browserPromise)?.close());
+  let printerPromise;
+  server.httpServer?.on('close', async () => (await printerPromise)?.close());
 
   server.middlewares.use(PDF_ENDPOINT, async (request, response, next) => {
     if (!isLocalHtmlPost(request)) {
@@ -24,9 +24,9 @@ function addPdfEndpoint(server) {
       return;
     }
     try {
-      browserPromise ??= launchChromium();
-      const html = await text(request);
-      const {bytes, pageCount} = await printPdf(await browserPromise, html);
+      printerPromise ??= startPrinter();
+      const [printer, html] = await Promise.all([printerPromise, text(request)]);
+      const {bytes, pageCount} = await printer.printHtml(html);
       response.writeHead(200, {'Content-Type': 'application/pdf', [PAGE_COUNT_HEADER]: pageCount});
       response.end(bytes);
     } catch (error) {

@@ -1,5 +1,4 @@
 import {expect} from '@playwright/test';
-import {printPdf} from '../../dev/browser/printPdf.mjs';
 import {getDocumentContent} from '../../src/documents/content';
 import {getPageStyles} from '../../src/documents/fit';
 import {renderPreviewHtml, renderPrintHtml} from '../../src/documents/html';
@@ -12,7 +11,7 @@ const TEXT_HEIGHT_PIXELS = 9.5 * 96;
 const buildContent = lineCount =>
   getDocumentContent(buildDocumentDraft(buildJobSource(buildLines(lineCount))), 'resume');
 
-test('content that exactly fills the page gives one page', async ({browser, page}) => {
+test('content that exactly fills the page gives one page', async ({printHtml, page}) => {
   const content = buildContent(40);
   const html = renderPrintHtml(
     content,
@@ -22,7 +21,7 @@ test('content that exactly fills the page gives one page', async ({browser, page
   const freeHeight = TEXT_HEIGHT_PIXELS - (await page.locator('main').boundingBox()).height;
   const countPages = async headerPadding => {
     const style = `<style>header { padding-top: ${headerPadding}px }</style></head>`;
-    return (await printPdf(browser, addPageMargin(html.replace('</head>', style), 54))).pageCount;
+    return (await printHtml(addPageMargin(html.replace('</head>', style), 54))).pageCount;
   };
 
   expect([await countPages(freeHeight), await countPages(freeHeight + 2)]).toEqual([1, 2]);

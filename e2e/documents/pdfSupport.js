@@ -2,7 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {test as baseTest} from '@playwright/test';
-import {printPdf} from '../../dev/browser/printPdf.mjs';
+import {startPrinter} from '../../dev/browser/startPrinter.mjs';
 import {printDraft} from '../../dev/documents/printDraft';
 import {buildDocumentDraft} from '../../src/testing/buildDocumentDraft';
 
@@ -43,11 +43,20 @@ export function buildLines(count) {
 }
 
 export const test = baseTest.extend({
+  printHtml: [
+    async ({}, runTests) => {
+      const {printHtml, close} = await startPrinter();
+      await runTests(printHtml);
+      await close();
+    },
+    {scope: 'worker'},
+  ],
+
   /** `printSource(source, {layout, kind})` fits and prints a `buildDocumentDraft` source. */
-  printSource: async ({browser}, runTest) => {
+  printSource: async ({printHtml}, runTest) => {
     await runTest(async (source, {layout = 'ivy_mba', kind = 'resume'} = {}) => {
       const draft = buildDocumentDraft(source, {layout});
-      const result = await printDraft(html => printPdf(browser, html), draft, kind);
+      const result = await printDraft(printHtml, draft, kind);
       const pageTexts = extractPageTexts(result.file.bytes);
       return {...result, pageTexts, text: pageTexts.join(' ')};
     });
