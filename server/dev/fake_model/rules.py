@@ -135,9 +135,9 @@ def write_letter(payload: Json) -> Json:
     request = f"Could I ask for 15 minutes to hear about your work at {company}?"
     return {
         "paragraphs": [{"sentences": sentences} for sentences in paragraphs if sentences],
-        "alumni_note": {"text": f"Hi [name], we share [school]. {request}", "cites": []},
+        "alumni_note": {"text": f"Hi [name], we both went to [school]. {request}", "cites": []},
         "former_colleague_note": {
-            "text": f"Hi [name], we share [employer]. {request}",
+            "text": f"Hi [name], we both worked at [employer]. {request}",
             "cites": [],
         },
     }

@@ -15,9 +15,9 @@ NAME_ALLOWANCE_CHARACTERS = 6
 SLOTS = {Connection.ALUMNI: "[school]", Connection.FORMER_COLLEAGUE: "[employer]"}
 # These replace a model's note that is empty, lacks its slot or would not fit.
 STANDARD_NOTES = {
-    Connection.ALUMNI: "Hi [name], we share [school]. "
+    Connection.ALUMNI: "Hi [name], we both went to [school]. "
     "Could I ask for 15 minutes to hear about your work at {company}?",
-    Connection.FORMER_COLLEAGUE: "Hi [name], we share [employer]. "
+    Connection.FORMER_COLLEAGUE: "Hi [name], we both worked at [employer]. "
     "Could I ask for 15 minutes to hear about your move to {company}?",
 }
 

@@ -1,4 +1,3 @@
-
 import pytest
 from sqlalchemy import select
 
@@ -129,7 +128,10 @@ def list_notes(runtime):
 
 
 def test_outreach_note_is_traced(client, runtime, fake_llm):
-    note = {"text": "Hi [name], we share [school]. I led 40 engineers at Google.", "cites": []}
+    note = {
+        "text": "Hi [name], we both went to [school]. I led 40 engineers at Google.",
+        "cites": [],
+    }
     fake_llm.set_fields(LETTER, alumni_note=note)
 
     generate_draft(client)
@@ -142,4 +144,4 @@ def test_overlong_note_gives_way_to_the_standard_note(client, runtime, fake_llm)
 
     generate_draft(client)
 
-    assert list_notes(runtime)["alumni"].text.startswith("Hi [name], we share [school].")
+    assert list_notes(runtime)["alumni"].text.startswith("Hi [name], we both went to [school].")
