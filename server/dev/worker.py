@@ -1,8 +1,5 @@
 """The development worker: both queues and the periodic schedule in one process."""
 
-import tempfile
-from pathlib import Path
-
 from dev.integrations import create_dev_integrations
 from dev.settings import create_dev_settings
 from proofline.core.logging import configure_logging
@@ -13,15 +10,15 @@ if __name__ == "__main__":
     configure_logging()
     settings = create_dev_settings()
     worker = create_worker(create_runtime(settings, create_dev_integrations(settings)))
-    with tempfile.TemporaryDirectory() as schedule_directory:
-        worker.worker_main(
-            [
-                "--quiet",
-                "worker",
-                "--queues=drafts,maintenance",
-                "--beat",
-                f"--schedule={Path(schedule_directory, 'schedule')}",
-                "--without-mingle",
-                "--without-gossip",
-            ]
-        )
+    worker.worker_main(
+        [
+            "--quiet",
+            "worker",
+            "--queues=drafts,maintenance",
+            "--beat",
+            # Keeps the schedule in memory; the default scheduler writes a file.
+            "--scheduler=celery.beat:Scheduler",
+            "--without-mingle",
+            "--without-gossip",
+        ]
+    )
