@@ -49,8 +49,9 @@ test.each([
   expect(onUnauthorized).toHaveBeenCalledTimes(expectedCallCount);
 });
 
-test('names every call after an operationId of the server', () => {
-  const {baseUrl, getToken, setToken, setUnauthorizedHandler, ...calls} = createApiWithAdapter();
+test('names every HTTP call after an operationId of the server', () => {
+  const {baseUrl, getToken, setToken, setUnauthorizedHandler, subscribeToDraft, ...calls} =
+    createApiWithAdapter();
   const operationIds = Object.values(openApiDocument.paths)
     .flatMap(Object.values)
     .map(operation => operation.operationId);
