@@ -12,14 +12,17 @@ from starlette.requests import HTTPConnection
 from proofline.core.database import create_session_factory
 from proofline.core.rate_limits import RateLimiter
 from proofline.core.settings import Settings
-from proofline.core.task_queue import CeleryTaskQueue, TaskQueue, create_celery
+from proofline.core.task_queue import (
+    REDIS_TIMEOUT_SECONDS,
+    CeleryTaskQueue,
+    TaskQueue,
+    create_celery,
+)
 from proofline.integrations.app_stores.models import AppStore, StoreName
 from proofline.integrations.hiring_sites import Board, HiringSites
 from proofline.integrations.identity.models import IdentityProvider, ProviderName
 from proofline.integrations.llm import LlmClient
 from proofline.integrations.mail import Mailer
-
-REDIS_TIMEOUT_SECONDS = 2
 
 
 @dataclass(frozen=True)

@@ -1,16 +1,19 @@
 """Bearer tokens: a signed JWT that names a revocable `AuthSession` row."""
 
+from collections.abc import AsyncIterator
 from datetime import timedelta
 from typing import Annotated
 
 from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from jose import JWTError, jwt
 from sqlalchemy import select
+from sqlalchemy.exc import NoResultFound
 from sqlalchemy.orm import Session
 
 from proofline.core.clock import get_current_time
-from proofline.core.errors import UnauthorizedError
+from proofline.core.errors import NotFoundError, UnauthorizedError
 from proofline.core.settings import Settings
 from proofline.models.accounts import AuthSession
 from proofline.runtime import AppRuntime, Runtime
@@ -63,8 +66,13 @@ async def get_bearer_token(
 BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 
-def get_current_user_id(runtime: AppRuntime, token: BearerToken) -> str:
-    return authenticate_token(runtime, token)
+async def get_current_user_id(runtime: AppRuntime, token: BearerToken) -> AsyncIterator[str]:
+    try:
+        yield await run_in_threadpool(authenticate_token, runtime, token)
+    except (NotFoundError, NoResultFound):
+        # If the row is missing because the account was deleted meanwhile, the answer is 401.
+        await run_in_threadpool(authenticate_token, runtime, token)
+        raise
 
 
 CurrentUserId = Annotated[str, Depends(get_current_user_id)]

@@ -18,6 +18,7 @@ from proofline.accounts.schemas import (
     SessionResponse,
 )
 from proofline.core.errors import InvalidInputError
+from proofline.core.threads import isolate_threads
 from proofline.models.accounts import AuthSession, User
 from proofline.models.queries import lock_user
 from proofline.runtime import AppRuntime
@@ -62,6 +63,7 @@ def create_nonce(runtime: AppRuntime) -> NonceResponse:
 
 
 @router.post("/auth/platform", dependencies=[SIGN_IN_LIMIT])
+@isolate_threads
 def verify_platform_sign_in(runtime: AppRuntime, body: PlatformSignIn) -> SessionResponse:
     return sign_in_with_id_token(runtime, body)
 
@@ -91,5 +93,6 @@ def update_account(
 
 
 @router.delete("/account")
+@isolate_threads
 def delete_account(runtime: AppRuntime, user_id: CurrentUserId) -> DeletionResponse:
     return delete_user_data(runtime, user_id=user_id)

@@ -98,6 +98,5 @@ def delete_contact(
     application_id: Id, contact_id: Id, runtime: AppRuntime, user_id: CurrentUserId
 ) -> None:
     with runtime.sessions.begin() as session:
-        outreach.delete_contact(
-            session, user_id=user_id, application_id=application_id, contact_id=contact_id
-        )
+        application = lock_application(session, user_id=user_id, application_id=application_id)
+        outreach.delete_contact(session, application=application, contact_id=contact_id)

@@ -3,7 +3,8 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from proofline.core.error_handlers import build_error_response
-from proofline.core.limits import MAX_REQUEST_BYTES, MAX_RESUME_BYTES
+from proofline.core.errors import FileTooLargeError
+from proofline.core.limits import MAX_REQUEST_BYTES
 
 
 class BodyLimitMiddleware:
@@ -21,7 +22,8 @@ class BodyLimitMiddleware:
             and int(Headers(scope=scope).get("content-length", 0)) > MAX_REQUEST_BYTES
         )
         if is_oversized:
-            message = f"The request body exceeds {MAX_RESUME_BYTES} bytes."
-            await build_error_response(413, "file_too_large", message)(scope, receive, send)
+            error = FileTooLargeError()
+            response = build_error_response(error.status_code, error.code, error.message)
+            await response(scope, receive, send)
         else:
             await self.app(scope, receive, send)

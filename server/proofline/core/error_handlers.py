@@ -6,11 +6,11 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from redis import RedisError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import NoResultFound, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from proofline.core.errors import ApiError
+from proofline.core.errors import ApiError, FileTooLargeError, NotFoundError
 
 logger = structlog.get_logger()
 
@@ -37,8 +37,15 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == FileTooLargeError.status_code:
+            return await handle_api_error(request, FileTooLargeError())
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail, error.headers)
+
+    @app.exception_handler(NoResultFound)
+    async def handle_deleted_row(request: Request, error: NoResultFound) -> JSONResponse:
+        """A read takes no lock, so a row can be deleted between two of its queries."""
+        return await handle_api_error(request, NotFoundError("row"))
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)

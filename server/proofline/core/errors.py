@@ -1,3 +1,6 @@
+from proofline.core.limits import MAX_RESUME_BYTES
+
+
 class ApiError(Exception):
     """An error that the API returns as `{code, message}`. The app maps `code` to its own text."""
 
@@ -34,6 +37,15 @@ class NotFoundError(ApiError):
 
 class ConflictError(ApiError):
     status_code = 409
+
+
+class FileTooLargeError(ApiError):
+    status_code = 413
+
+    def __init__(self) -> None:
+        super().__init__(
+            "file_too_large", f"The file or request body exceeds {MAX_RESUME_BYTES} bytes."
+        )
 
 
 class InvalidInputError(ApiError):

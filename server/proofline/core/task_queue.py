@@ -6,6 +6,8 @@ from celery import Celery
 
 from proofline.core.settings import Settings
 
+REDIS_TIMEOUT_SECONDS = 2
+
 
 @dataclass(frozen=True)
 class Task:
@@ -40,8 +42,11 @@ def create_celery(settings: Settings) -> Celery:
     celery.conf.update(
         broker_transport_options={
             "global_keyprefix": settings.redis_key_prefix,
-            "socket_connect_timeout": 2,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
         },
+        # A request waits for the publish. One retry replaces a connection that has gone stale.
+        task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_ignore_result=True,

@@ -3,6 +3,7 @@ from sqlalchemy import select
 
 from proofline.accounts.authentication import CurrentUserId
 from proofline.core.rate_limits import RateLimit
+from proofline.core.threads import isolate_threads
 from proofline.credits.purchases import grant_purchase
 from proofline.credits.schemas import (
     CreditsResponse,
@@ -30,6 +31,7 @@ def get_credits(runtime: AppRuntime, user_id: CurrentUserId) -> CreditsResponse:
 
 
 @router.post("/purchases/verify")
+@isolate_threads
 def verify_purchase(
     runtime: AppRuntime, user_id: CurrentUserId, body: PurchaseVerification
 ) -> PurchaseResponse:

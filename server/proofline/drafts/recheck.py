@@ -1,12 +1,12 @@
 """Keeps drafts that are not yet applied true to the fact base."""
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
-from proofline.drafts.context import DraftContext, load_draft_context, refresh_review_state
+from proofline.drafts.context import DraftContext, refresh_review_state
 from proofline.drafts.findings import check_edited_text, check_new_text, resolve_citations
 from proofline.drafts.line_state import get_current_findings
-from proofline.drafts.notes import find_note_findings
+from proofline.drafts.notes import check_note_text
 from proofline.drafts.snapshot import Snapshot, create_snapshot
 from proofline.facts.fact_base import load_fact_base
 from proofline.models.applications import EDITABLE_STAGES, Application, OutreachNote
@@ -14,47 +14,84 @@ from proofline.models.drafts import ChangeType, Decision, Draft, DraftLine
 from proofline.models.postings import Posting
 
 
-def recheck_drafts(session: Session, *, user_id: str, application_id: str | None = None) -> None:
-    """Apply edited and deleted facts to editable drafts. The caller holds the user lock."""
+def recheck_drafts(session: Session, *, user_id: str, posting_id: str | None = None) -> None:
+    """Apply changed facts and postings to editable drafts. The caller holds the user lock."""
     session.flush()
+    latest_draft = aliased(Draft)
     query = (
-        select(Draft, Posting)
+        select(Draft, Application, Posting, latest_draft)
         .join(Application, Application.ready_draft_id == Draft.id)
         .join(Posting, Posting.id == Application.posting_id)
+        .join(latest_draft, latest_draft.id == Application.latest_draft_id)
         .where(Application.user_id == user_id, Application.stage.in_(EDITABLE_STAGES))
     )
-    if application_id:
-        query = query.where(Application.id == application_id)
-    rows = session.execute(query).all()
-    if not rows:
+    if posting_id:
+        query = query.where(Posting.id == posting_id)
+    contexts = [
+        DraftContext(draft, application, posting, lines=[], latest_draft=latest)
+        for draft, application, posting, latest in session.execute(query)
+    ]
+    if not contexts:
         return
     fact_base = load_fact_base(session, user_id=user_id)
-    for draft, posting in rows:
-        previous = Snapshot.model_validate(draft.snapshot)
-        current = create_snapshot(fact_base, posting).restrict_to_ids(previous.used_ids)
+    changes = []
+    for context in contexts:
+        previous = context.snapshot
+        complete = create_snapshot(fact_base, posting)
+        current = complete.restrict_to_ids(previous.used_ids)
         if current != previous:
             context = load_draft_context(session, user_id=user_id, draft_id=draft.id)
-            apply_snapshot(session, context, current)
+            recheck_notes(session, context, complete)
+            apply_snapshot(context, current)
 
 
-def apply_snapshot(session: Session, context: DraftContext, current: Snapshot) -> None:
-    previous = context.snapshot
+def recheck_notes(session: Session, context: DraftContext, snapshot: Snapshot) -> None:
+    notes = session.scalars(select(OutreachNote).filter_by(application_id=context.application.id))
+    for note in notes:
+        if note.is_edited or has_changed(context.snapshot, snapshot, cited_ids=note.fact_ids):
+            note.findings = check_note_text(snapshot, note, text=note.text)
 
-    def has_changed(cited_ids: list[str]) -> bool:
-        return resolve_citations(previous, cited_ids) != resolve_citations(current, cited_ids)
 
+def apply_snapshot(context: DraftContext, current: Snapshot) -> None:
     for line in context.lines:
-        if has_changed(line.fact_ids):
+        relocate_line(current, line)
+        if is_outdated(context.snapshot, current, line):
             recheck_line(current, line)
         elif line.edited_text:
             # An edit may rest on facts that its line does not cite.
             recheck_edit(current, line)
-    notes = session.scalars(select(OutreachNote).filter_by(application_id=context.application.id))
-    for note in notes:
-        if note.is_edited or has_changed(note.fact_ids):
-            note.findings = find_note_findings(current, note)
     context.set_snapshot(current)
     refresh_review_state(context)
+
+
+def relocate_line(snapshot: Snapshot, line: DraftLine) -> None:
+    """Follow a fact that moved to another entry, and a job whose kind changed."""
+    if fact := snapshot.facts_by_id.get(line.original_fact_id or ""):
+        line.entry_id = fact.entry_id
+    if fact or line.entry_id in snapshot.entries_by_id:
+        line.section = snapshot.get_section(line.entry_id)
+
+
+def has_changed(previous: Snapshot, current: Snapshot, *, cited_ids: list[str]) -> bool:
+    """Return whether the cited facts, their headings or the posting's names differ."""
+    previous_inputs, current_inputs = (
+        (resolve_citations(snapshot, cited_ids), snapshot.company, snapshot.role_title)
+        for snapshot in (previous, current)
+    )
+    return previous_inputs != current_inputs
+
+
+def is_outdated(previous: Snapshot, current: Snapshot, line: DraftLine) -> bool:
+    """A verdict that cleared `line` survives a new heading, unless the rules see a difference."""
+    if not has_changed(previous, current, cited_ids=line.fact_ids):
+        return False
+    previous_texts, current_texts = (
+        [citation.text for citation in resolve_citations(snapshot, line.fact_ids)]
+        for snapshot in (previous, current)
+    )
+    if previous_texts != current_texts:
+        return True
+    return check_new_text(previous, line) != check_new_text(current, line)
 
 
 def recheck_line(snapshot: Snapshot, line: DraftLine) -> None:

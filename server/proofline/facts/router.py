@@ -4,7 +4,7 @@ from fastapi.concurrency import run_in_threadpool
 from proofline.accounts.authentication import CurrentUserId
 from proofline.analysis.resumes.errors import ResumeParseError
 from proofline.analysis.resumes.models import ParsedResume
-from proofline.core.errors import ApiError, InvalidInputError
+from proofline.core.errors import FileTooLargeError, InvalidInputError
 from proofline.core.limits import MAX_RESUME_BYTES
 from proofline.core.rate_limits import RateLimit
 from proofline.drafts.recheck import recheck_drafts
@@ -24,13 +24,6 @@ from proofline.runtime import AppRuntime, Runtime
 router = APIRouter(tags=["facts"])
 
 PARSES_PER_USER = RateLimit("resume_parses", max_count=20, window_seconds=10 * 60)
-
-
-class FileTooLargeError(ApiError):
-    status_code = 413
-
-    def __init__(self) -> None:
-        super().__init__("file_too_large", f"The file exceeds {MAX_RESUME_BYTES} bytes.")
 
 
 @router.post("/resume/parse")

@@ -3,6 +3,8 @@ from fastapi import APIRouter
 from proofline.accounts.authentication import CurrentUserId
 from proofline.analysis.postings.questions import format_subject
 from proofline.core.rate_limits import RateLimit
+from proofline.core.threads import isolate_threads
+from proofline.drafts.recheck import recheck_drafts
 from proofline.models.postings import Posting, Question
 from proofline.models.queries import get_owned_row, lock_user
 from proofline.postings.answers import list_declined_questions, save_answer
@@ -25,6 +27,7 @@ router = APIRouter(tags=["postings"])
 
 
 @router.post("/postings/read")
+@isolate_threads
 def read_posting(
     runtime: AppRuntime, user_id: CurrentUserId, body: PostingLink
 ) -> PostingReadResponse:
@@ -59,6 +62,7 @@ def update_posting(
         posting = get_owned_row(session, Posting, user_id=user_id, row_id=posting_id)
         for name, value in body.model_dump(exclude_none=True).items():
             setattr(posting, name, value)
+        recheck_drafts(session, user_id=user_id, posting_id=posting.id)
         return build_posting_response(session, posting=posting)
 
 
