@@ -2,6 +2,7 @@ import dataclasses
 import uuid
 
 import pytest
+import structlog
 from fastapi.testclient import TestClient
 
 from dev import database
@@ -15,6 +16,13 @@ from proofline.runtime import create_runtime
 from tests.support.accounts import sign_in_client
 from tests.support.scripted_model import ScriptedModel
 from tests.support.task_queue import RecordingTaskQueue
+
+
+@pytest.fixture(autouse=True)
+def use_plain_tracebacks():
+    """structlog's default formatter takes seconds to render one exception."""
+    renderer = structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
+    structlog.configure(processors=[renderer])
 
 
 @pytest.fixture(scope="session")

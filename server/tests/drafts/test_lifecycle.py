@@ -1,17 +1,13 @@
 import dataclasses
-from datetime import timedelta
 
 import pytest
-from sqlalchemy import update
 
 from dev.fake_model.endpoint import build_completion
-from proofline.core.clock import get_current_time
 from proofline.drafts.lifecycle import MAX_FAILED_DRAFT_COUNT
-from proofline.drafts.tasks import fail_overdue_drafts
-from proofline.models.drafts import Draft
 from tests.support.accounts import get_balance
 from tests.support.drafts import add_posting, build_written_line, generate_draft, post_draft
 from tests.support.facts import build_job, save_facts
+from tests.support.ledger import expire_drafts
 from tests.support.scripted_model import LETTER, RESUME, VERIFICATION
 
 pytestmark = pytest.mark.usefixtures("fact_base")
@@ -167,12 +163,6 @@ def test_repeated_failures_are_rate_limited(client, fake_llm):
         generate_draft(client)
 
     assert post_draft(client).json()["code"] == "rate_limited"
-
-
-def expire_drafts(runtime):
-    with runtime.sessions.begin() as session:
-        session.execute(update(Draft).values(deadline_at=get_current_time() - timedelta(seconds=1)))
-    fail_overdue_drafts(runtime)
 
 
 def test_overdue_draft_is_refunded(client, runtime):
