@@ -20,6 +20,7 @@ from proofline.facts.fact_base import (
     insert_entries_by_date,
     load_fact_base,
 )
+from proofline.facts.letter_case import restore_resume_case
 from proofline.facts.matching import build_comparison_key, find_difference, find_matching_entry
 from proofline.facts.schemas import MAX_LINKS, ResumeDifference, ResumeImportResponse
 from proofline.models.base import generate_id
@@ -30,7 +31,7 @@ CONTACT_FIELDS = ("full_name", "email", "phone", "city")
 
 def import_resume(session: Session, *, user_id: str, resume: ParsedResume) -> ResumeImportResponse:
     """Store what `resume` adds. The caller holds the user lock."""
-    return _ResumeImporter(session, user_id).import_resume(resume)
+    return _ResumeImporter(session, user_id).import_resume(restore_resume_case(resume))
 
 
 class _ResumeImporter:
