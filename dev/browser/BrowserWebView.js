@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   frame: {flex: 1, overflow: 'hidden'},
   notice: {flex: 1, justifyContent: 'center', gap: 8, padding: 24, backgroundColor: '#FFFFFF'},
   text: {fontFamily: 'Nunito-Regular', fontSize: 15, textAlign: 'center', color: '#566270'},
-  link: {color: '#006EC2'},
+  link: {minHeight: 44, color: '#006EC2'},
 });

@@ -7,6 +7,9 @@ import {DevelopmentPage} from './DevelopmentPage';
 
 const MIN_PANEL_WINDOW_WIDTH = 860;
 
+// A browser fetches a font at its first use, which fails offline. A phone has them all bundled.
+document.fonts.forEach(font => font.load());
+
 const root = createRoot(document.getElementById('root'));
 
 // A wide window shows the panel beside a phone-sized frame, which loads this same page.

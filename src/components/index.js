@@ -1,6 +1,7 @@
 export {Button} from './buttons/Button';
 export {ButtonRow} from './buttons/ButtonRow';
 export {CreditPill} from './buttons/CreditPill';
+export {HeaderIconButton} from './buttons/HeaderIconButton';
 export {IconButton} from './buttons/IconButton';
 export {Touchable} from './buttons/Touchable';
 export {Badge} from './cards/Badge';

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 // A calendar date is a 'YYYY-MM-DD' string. dayjs parses it as local midnight, whereas
 // `new Date(string)` parses it as UTC and shows the previous day west of Greenwich.
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const NEARBY_MONTH_COUNT = 4;
 
 /** Return the local calendar date of a Date, an ISO timestamp or epoch milliseconds. */
 export function toCalendarDate(instant) {
@@ -27,10 +28,12 @@ export function getLocalTimestamp(date, hour) {
   return dayjs(date).hour(hour).valueOf();
 }
 
-/** Return "Mar 15", with the year when it is not the current one. */
+/** Return "Mar 15", with the year unless the date is in the current year or close to today. */
 export function formatShortDate(date) {
   const day = dayjs(date);
-  return day.format(day.isSame(dayjs(), 'year') ? 'MMM D' : 'MMM D, YYYY');
+  const isYearEvident =
+    day.isSame(dayjs(), 'year') || Math.abs(day.diff(dayjs(), 'month')) < NEARBY_MONTH_COUNT;
+  return day.format(isYearEvident ? 'MMM D' : 'MMM D, YYYY');
 }
 
 /** Return "March 15, 2027". */

@@ -1,12 +1,14 @@
 import {Children} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useWindowSizeClass} from '../../hooks/useWindowSizeClass';
 
 /** Lay buttons out side by side, and stack them when their labels do not fit. */
 export function ButtonRow({children, style}) {
+  const {isNarrow} = useWindowSizeClass();
   return (
     <View style={[styles.row, style]}>
       {Children.toArray(children).map(child => (
-        <View key={child.key} style={styles.cell}>
+        <View key={child.key} style={[styles.cell, isNarrow && styles.compactCell]}>
           {child}
         </View>
       ))}
@@ -17,4 +19,5 @@ export function ButtonRow({children, style}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
   cell: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
+  compactCell: {minWidth: '36%'},
 });

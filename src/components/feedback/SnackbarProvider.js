@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {getErrorMessage} from '../../locales';
-import {radii, spacing} from '../../theme';
+import {radii, sizes, spacing} from '../../theme';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -47,7 +47,7 @@ export function SnackbarProvider({children}) {
         <Snackbar
           key={snackbar.key}
           visible={snackbar.isVisible}
-          action={snackbar.action}
+          action={snackbar.action && {...snackbar.action, contentStyle: styles.action}}
           duration={snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
           onDismiss={hideSnackbar}
           wrapperStyle={[styles.wrapper, {bottom: bottomOffset}]}
@@ -66,5 +66,6 @@ export function useSnackbar() {
 
 const styles = StyleSheet.create({
   wrapper: {paddingBottom: 0},
+  action: {minHeight: sizes.touchTarget},
   snackbar: {marginHorizontal: spacing.lg, borderRadius: radii.card},
 });

@@ -9,7 +9,7 @@ const MAX_FONT_SCALE = 1.5;
 
 export function Header({title, subtitle, overline, onBack, left, right}) {
   const {t} = useTranslation();
-  const isLargeTitle = !onBack && !subtitle && !overline;
+  const isLargeTitle = !onBack && !overline;
 
   const renderCaption = text =>
     text ? (
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: 6,
   },
   backButton: {marginLeft: -spacing.sm, marginRight: -6},
   titles: {flex: 1},

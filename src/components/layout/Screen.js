@@ -44,6 +44,7 @@ export function Screen({
   footer,
   scrollable = true,
   plain = false,
+  hasHeaderBorder = !plain && !headerBottom,
   scrollRef,
   refreshControl,
   contentStyle,
@@ -70,7 +71,8 @@ export function Screen({
         plain && styles.surface,
         {paddingLeft: insets.left, paddingRight: insets.right},
       ]}>
-      <View style={[styles.surface, {paddingTop: insets.top}]}>
+      <View
+        style={[styles.surface, hasHeaderBorder && styles.headerBorder, {paddingTop: insets.top}]}>
         {hasHeader ? (
           <Header
             title={title}
@@ -129,5 +131,6 @@ const createStyles = ({colors}) => ({
     paddingTop: spacing.md,
     backgroundColor: colors.surface,
   },
+  headerBorder: {borderBottomWidth: 1, borderBottomColor: colors.border},
   footerBorder: {borderTopWidth: 1, borderTopColor: colors.border},
 });

@@ -1,5 +1,4 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Animated, Easing, Keyboard, Pressable, StyleSheet, useWindowDimensions} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import RBSheet from 'react-native-raw-bottom-sheet';
@@ -28,7 +27,6 @@ function UnmountListener({onUnmount}) {
  * backdrop, drag or back button asks for confirmation first.
  */
 export function Sheet({visible, onClose, onClosed, hasUnsavedEdits = false, footer, ...props}) {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
@@ -98,8 +96,8 @@ export function Sheet({visible, onClose, onClosed, hasUnsavedEdits = false, foot
         <Animated.View
           style={[StyleSheet.absoluteFill, {backgroundColor: colors.backdrop, opacity: progress}]}>
           <Pressable
-            role="button"
-            aria-label={t('close')}
+            aria-hidden
+            tabIndex={-1}
             onPress={requestClose}
             style={styles.backdropButton}
           />

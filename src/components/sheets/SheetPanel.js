@@ -1,8 +1,10 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Animated, ScrollView, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing, useThemedStyles} from '../../theme';
+import {IconButton} from '../buttons/IconButton';
 import {Text} from '../text/Text';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
@@ -10,9 +12,13 @@ const DRAG_CLOSE_DISTANCE = 80;
 
 /** The visible part of a Sheet: a draggable header, a scrolling body and a pinned footer. */
 export function SheetPanel({title, headerRight, footer, onRequestClose, contentStyle, children}) {
+  const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [dragOffset] = useState(() => new Animated.Value(0));
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = Math.floor(contentHeight) > Math.ceil(bodyHeight);
 
   const dragGesture = usePanGesture({
     activeOffsetY: DRAG_ACTIVATION_DISTANCE,
@@ -35,23 +41,26 @@ export function SheetPanel({title, headerRight, footer, onRequestClose, contentS
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <View style={styles.handle} />
-          {title ? (
-            <View style={styles.header}>
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-              {headerRight}
-            </View>
-          ) : null}
+          <View style={styles.header}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            {headerRight}
+            <IconButton icon="close" label={t('close')} onPress={onRequestClose} />
+          </View>
         </View>
       </GestureDetector>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
+        onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={[styles.content, contentStyle]}>
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, isScrollable && styles.dividedFooter]}>{footer}</View>
+      ) : null}
     </Animated.View>
   );
 }
@@ -76,14 +85,22 @@ const createStyles = ({colors, radii, sizes}) => ({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 20,
+    paddingLeft: 20,
+    paddingRight: spacing.sm,
   },
   title: {flex: 1},
   content: {
     gap: spacing.md,
     paddingHorizontal: 20,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
   },
-  footer: {gap: 10, paddingHorizontal: 20, paddingTop: spacing.xs, paddingBottom: spacing.sm},
+  footer: {
+    gap: 10,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  dividedFooter: {borderTopColor: colors.border},
 });

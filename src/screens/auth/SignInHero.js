@@ -1,14 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Illustration, Logo, Text} from '../../components';
+import {useWindowSizeClass} from '../../hooks/useWindowSizeClass';
 import {spacing} from '../../theme';
-
-// Below this window height, the illustration would push the form off the screen.
-const MIN_ILLUSTRATED_HEIGHT = 720;
 
 export function SignInHero() {
   const {t} = useTranslation('auth');
-  const isTallWindow = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const {isShort} = useWindowSizeClass();
 
   return (
     <View style={styles.hero}>
@@ -17,8 +15,8 @@ export function SignInHero() {
         <Text variant="headline">{t('appName')}</Text>
       </View>
       <View style={styles.introduction}>
-        {isTallWindow ? <Illustration name="document" size={168} /> : null}
-        <Text role="heading" variant={isTallWindow ? 'display' : 'headline'} align="center">
+        {isShort ? null : <Illustration name="document" size={168} />}
+        <Text role="heading" variant={isShort ? 'headline' : 'display'} align="center">
           {t('headline')}
         </Text>
         <Text variant="bodyLarge" color="textSecondary" align="center">

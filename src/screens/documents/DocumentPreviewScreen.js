@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {EmptyState, IconButton, QueryState, Screen, UnderlineTabs} from '../../components';
+import {EmptyState, HeaderIconButton, QueryState, Screen, UnderlineTabs} from '../../components';
 import {DOCUMENT_KINDS} from '../../documents/content';
 import {useDraftQuery} from '../../queries/drafts';
 import {spacing} from '../../theme';
@@ -25,14 +25,11 @@ export function DocumentPreviewScreen({route}) {
       scrollable={false}
       offlineMessage={draft?.isApproved ? t('preview.offline') : undefined}
       headerRight={
-        <IconButton
+        <HeaderIconButton
           icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-          size={24}
-          color="accent"
           label={t(isZoomed ? 'preview.zoomOut' : 'preview.zoomIn')}
           disabled={!draft}
           onPress={() => setIsZoomed(!isZoomed)}
-          style={styles.zoomButton}
         />
       }
       headerBottom={
@@ -61,6 +58,5 @@ export function DocumentPreviewScreen({route}) {
 }
 
 const styles = StyleSheet.create({
-  zoomButton: {marginRight: -spacing.sm},
-  state: {paddingHorizontal: spacing.xl},
+  state: {paddingHorizontal: spacing.lg},
 });

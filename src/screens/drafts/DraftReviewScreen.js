@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {IconButton, QueryState, Screen} from '../../components';
+import {HeaderIconButton, QueryState, Screen} from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {ROUTES} from '../../navigation/routes';
 import {useDraftQuery} from '../../queries/drafts';
@@ -42,15 +42,14 @@ export function DraftReviewScreen({navigation, route}) {
   return (
     <Screen
       scrollable={false}
+      hasHeaderBorder={!draft}
       title={draft?.company ?? t('review.title')}
       subtitle={draft?.title}
       offlineMessage={t('review.offline')}
       headerRight={
         draft && (
-          <IconButton
+          <HeaderIconButton
             icon="file-eye-outline"
-            size={26}
-            color="accent"
             label={t('review.preview')}
             onPress={openPreview}
           />

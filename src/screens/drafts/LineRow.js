@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     borderRadius: radii.notice,
   },
   markedRow: {marginVertical: 3, paddingVertical: spacing.sm},

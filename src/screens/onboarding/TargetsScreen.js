@@ -5,6 +5,7 @@ import {Button, DiscardSheet, ErrorNotice, QueryState, Screen} from '../../compo
 import {useUnsavedEditsGuard} from '../../hooks/useUnsavedEditsGuard';
 import {useAccountQuery, useUpdateAccountMutation} from '../../queries/account';
 import {useFactsQuery} from '../../queries/facts';
+import {spacing} from '../../theme';
 import {targetsSchema} from '../facts/forms/schemas';
 import {getTargetValues, TargetFields} from '../facts/forms/TargetFields';
 import {useSubmitAfterBlur} from '../facts/forms/useSubmitAfterBlur';
@@ -61,5 +62,5 @@ function TargetsForm({initialValues}) {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingTop: 0},
+  content: {paddingTop: spacing.sm},
 });

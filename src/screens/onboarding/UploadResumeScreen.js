@@ -119,6 +119,6 @@ export function UploadResumeScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingTop: 0},
+  content: {paddingTop: spacing.sm},
   assurances: {marginTop: 'auto', gap: spacing.md},
 });

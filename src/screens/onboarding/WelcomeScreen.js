@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Divider, Illustration, Logo, Screen, SectionLabel} from '../../components';
+import {useWindowSizeClass} from '../../hooks/useWindowSizeClass';
 import {ROUTES} from '../../navigation/routes';
 import {useFactsQuery} from '../../queries/facts';
 import {spacing} from '../../theme';
@@ -16,6 +17,7 @@ const GUARANTEE_ICONS = {invent: 'shield-check-outline', submit: 'send-lock-outl
 export function WelcomeScreen({navigation}) {
   const {t} = useTranslation('onboarding');
   const {data: factBase} = useFactsQuery();
+  const {isShort} = useWindowSizeClass();
   const isReviewStarted = Boolean(factBase) && hasEntries(factBase);
 
   useEffect(() => {
@@ -52,9 +54,11 @@ export function WelcomeScreen({navigation}) {
           onPress={() => navigation.navigate(ROUTES.UploadResume)}
         />
       }>
-      <View style={styles.illustration}>
-        <Illustration size={128} />
-      </View>
+      {isShort ? null : (
+        <View style={styles.illustration}>
+          <Illustration size={128} />
+        </View>
+      )}
       <PageHeading isCentered title={t('welcome.title')} message={t('welcome.message')} />
       {renderRows(FEATURE_ICONS, 'accent')}
       <Divider />

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Badge, InitialAvatar, Text, Touchable} from '../../components';
+import {useWindowSizeClass} from '../../hooks/useWindowSizeClass';
 import {radii, sizes, spacing} from '../../theme';
 import {formatShortDate} from '../../utils/calendarDates';
 
@@ -8,6 +9,7 @@ const NO_BREAK_SPACE = '\u00a0';
 
 export function ContactRow({contact, isPending, onEdit, onToggleReplied}) {
   const {t} = useTranslation('outreach');
+  const {isNarrow} = useWindowSizeClass();
   const {name, connection, contactedOn, replied} = contact;
   const date = formatShortDate(contactedOn).replaceAll(' ', NO_BREAK_SPACE);
   const details = `${t(`connections.${connection}`)} · ${date}`;
@@ -19,7 +21,7 @@ export function ContactRow({contact, isPending, onEdit, onToggleReplied}) {
         accessibilityHint={t('contacts.edit')}
         onPress={onEdit}
         style={styles.contact}>
-        <InitialAvatar name={name} letterCount={2} size={38} />
+        {isNarrow ? null : <InitialAvatar name={name} letterCount={2} size={38} />}
         <View style={styles.texts}>
           <Text variant="subtitle">{name}</Text>
           <Text variant="caption" color="textSecondary">

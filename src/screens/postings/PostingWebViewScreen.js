@@ -2,7 +2,7 @@ import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet, View} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
-import {Button, ErrorState, IconButton, Screen, useSnackbar} from '../../components';
+import {Button, ErrorState, HeaderIconButton, Screen, useSnackbar} from '../../components';
 import {useServices} from '../../services/ServicesContext';
 import {spacing} from '../../theme';
 
@@ -32,9 +32,8 @@ export function PostingWebViewScreen({route}) {
       subtitle={getHost(url)}
       offlineMessage={t('web.offlineMessage')}
       headerRight={
-        <IconButton
+        <HeaderIconButton
           icon="open-in-new"
-          color="accent"
           label={t('web.openInBrowser')}
           onPress={openInBrowser}
         />

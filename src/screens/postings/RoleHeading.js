@@ -1,11 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {InitialAvatar, Text} from '../../components';
+import {useWindowSizeClass} from '../../hooks/useWindowSizeClass';
 import {spacing} from '../../theme';
 
 export function RoleHeading({title, company, location, variant = 'subtitle', right, style}) {
+  const {isNarrow} = useWindowSizeClass();
   return (
     <View style={[styles.row, style]}>
-      <InitialAvatar name={company} />
+      {isNarrow ? null : <InitialAvatar name={company} />}
       <View style={styles.texts}>
         <Text variant={variant}>{title}</Text>
         <Text variant={variant === 'title' ? 'body' : 'caption'} color="textSecondary">

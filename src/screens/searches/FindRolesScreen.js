@@ -108,6 +108,7 @@ export function FindRolesScreen({navigation}) {
         account={account}
         targets={targets}
         isSearching={search.isPending}
+        hasResults={Boolean(shownSearch ?? emptySearch)}
         onEdit={editTargets}
         onSearch={handleSearchPress}
       />

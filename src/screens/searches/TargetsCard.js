@@ -27,7 +27,7 @@ function describeAllowance({freeSearchesLeft, paidSearchesLeft}, t) {
     : t('allowance.none');
 }
 
-export function TargetsCard({account, targets, isSearching, onEdit, onSearch}) {
+export function TargetsCard({account, targets, isSearching, hasResults, onEdit, onSearch}) {
   const {t} = useTranslation('searches');
   const isOnline = useIsOnline();
   const {titles, cities} = targets;
@@ -49,7 +49,7 @@ export function TargetsCard({account, targets, isSearching, onEdit, onSearch}) {
           {describeAllowance(account, t)}
         </Text>
         <Button
-          variant="tonal"
+          variant={hasResults ? 'tonal' : 'primary'}
           icon="magnify"
           label={t('search')}
           loading={isSearching}

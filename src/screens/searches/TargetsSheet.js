@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {Button, Sheet, TagInput} from '../../components';
 import {MAX_NAME_LENGTH, MAX_TARGET_COUNT} from '../facts/forms/schemas';
 
+const TEXT_KEYS = {titles: 'facts:targets.targetTitles', cities: 'facts:targets.targetCities'};
+
 export function TargetsSheet({targets, onChange, ...sheetProps}) {
   const {t} = useTranslation('searches');
   return (
@@ -9,14 +11,14 @@ export function TargetsSheet({targets, onChange, ...sheetProps}) {
       title={t('targets.title')}
       footer={<Button label={t('done')} onPress={sheetProps.onClose} />}
       {...sheetProps}>
-      {['titles', 'cities'].map(name => (
+      {Object.entries(TEXT_KEYS).map(([name, textKey]) => (
         <TagInput
           key={name}
           maxCount={MAX_TARGET_COUNT}
           maxLength={MAX_NAME_LENGTH}
-          label={t(`targets.${name}.label`)}
-          placeholder={t(`targets.${name}.placeholder`)}
-          suggestions={t(`targets.${name}.suggestions`, {returnObjects: true})}
+          label={t(`${textKey}.label`)}
+          placeholder={t(`${textKey}.placeholder`)}
+          suggestions={t(`${textKey}.suggestions`, {returnObjects: true})}
           values={targets[name]}
           onChange={values => onChange({...targets, [name]: values})}
         />

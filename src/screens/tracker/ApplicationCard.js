@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Badge, Card, Divider, Icon, InitialAvatar, Text, Touchable} from '../../components';
+import {useWindowSizeClass} from '../../hooks/useWindowSizeClass';
 import {ROUTES} from '../../navigation/routes';
 import {sizes, spacing} from '../../theme';
 import {getCardStatuses, getDraftRoute} from './applicationStatus';
@@ -30,6 +31,7 @@ function ApplicationCardContent({application, today}) {
   const {t} = useTranslation('tracker');
   const navigation = useNavigation();
   const {width, fontScale} = useWindowDimensions();
+  const {isNarrow} = useWindowSizeClass();
   const {id, company, title, stage} = application;
   const statuses = getCardStatuses(application, today);
   const draftRoute = getDraftRoute(application);
@@ -46,7 +48,7 @@ function ApplicationCardContent({application, today}) {
         onPress={() => navigation.navigate(...(draftRoute ?? detailRoute))}
         style={styles.body}>
         <View style={styles.heading}>
-          <InitialAvatar name={company} />
+          {isNarrow ? null : <InitialAvatar name={company} />}
           <View style={styles.titles}>
             <Text variant="subtitle" numberOfLines={2}>
               {company}

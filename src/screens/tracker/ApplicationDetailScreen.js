@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, EmptyState, IconButton, QueryState, Screen, Text} from '../../components';
+import {Button, EmptyState, HeaderIconButton, QueryState, Screen, Text} from '../../components';
 import {ROUTES} from '../../navigation/routes';
 import {useApplicationQuery, useApplicationsQuery} from '../../queries/applications';
 import {spacing} from '../../theme';
@@ -41,9 +41,8 @@ export function ApplicationDetailScreen({navigation, route}) {
   }
 
   const postingButton = application?.url ? (
-    <IconButton
+    <HeaderIconButton
       icon="open-in-new"
-      color="accent"
       label={t('detail.openPosting')}
       onPress={() =>
         navigation.navigate(ROUTES.PostingWebView, {

@@ -30,6 +30,7 @@ export function FactListCard({card, editor, banner}) {
       ))}
       <View style={styles.actions}>
         <Button
+          compact
           variant="text"
           icon="plus"
           label={t('card.addFact')}
@@ -55,6 +56,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
   },
 });
