@@ -1,37 +1,14 @@
 import {Buffer} from 'node:buffer';
 import {readFileSync} from 'node:fs';
-import path from 'node:path';
 import {createOnboardedUser, createUser, expect, openApp, test} from './support';
-
-const RESUME_DIRECTORY = path.resolve(__dirname, '../server/benchmarks/data/resumes');
-const DOCX_PATH = path.join(RESUME_DIRECTORY, 'okonkwo-capitals-tab-stops.docx');
-const PDF_PATH = path.join(RESUME_DIRECTORY, 'okonkwo-small-caps-ligatures.pdf');
-
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+import {getButton} from './support/drafts';
+import {chooseFile, confirmContactAndEducation, decideCard, RESUME_PATHS} from './support/resumes';
 
 async function openUpload(page) {
   const user = await createUser();
   await openApp(page, user);
   await getButton(page, 'Get started').click();
   return user;
-}
-
-async function chooseFile(page, file, buttonName = 'Choose a file') {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
-  await (await fileChooser).setFiles(file);
-}
-
-/** Wait for the card whose position reads `position`, then press one of its buttons. */
-async function decideCard(page, position, buttonName) {
-  await expect(page.getByText(position, {exact: true})).toBeVisible();
-  await getButton(page, buttonName).click();
-}
-
-async function confirmContactAndEducation(page) {
-  await decideCard(page, 'Contact details', 'Confirm my details');
-  await decideCard(page, 'School 1 of 2', 'Confirm school');
-  await decideCard(page, 'School 2 of 2', 'Confirm school');
 }
 
 async function listJobs(user) {
@@ -41,7 +18,7 @@ async function listJobs(user) {
 
 test('acceptance 2: confirming two of three jobs and deleting one leaves two', async ({page}) => {
   const user = await openUpload(page);
-  await chooseFile(page, DOCX_PATH);
+  await chooseFile(page, RESUME_PATHS.docx);
   await confirmContactAndEducation(page);
   await expect(getButton(page, 'Continue')).toBeDisabled();
 
@@ -63,7 +40,7 @@ test('acceptance 2: confirming two of three jobs and deleting one leaves two', a
 
 test('the review of an uploaded PDF resumes after a restart', async ({page}) => {
   await openUpload(page);
-  await chooseFile(page, PDF_PATH);
+  await chooseFile(page, RESUME_PATHS.pdf);
   await confirmContactAndEducation(page);
   await decideCard(page, 'Job 1 of 3', 'Confirm this job');
   await expect(page.getByText('Job 2 of 3')).toBeVisible();
@@ -76,7 +53,7 @@ test('the review of an uploaded PDF resumes after a restart', async ({page}) => 
 
 test('Undo restores a deleted job with its facts', async ({page}) => {
   const user = await openUpload(page);
-  await chooseFile(page, DOCX_PATH);
+  await chooseFile(page, RESUME_PATHS.docx);
   await confirmContactAndEducation(page);
   const expectedJobs = await listJobs(user);
 
@@ -90,9 +67,9 @@ test('Undo restores a deleted job with its facts', async ({page}) => {
 test('an unreadable file names its cause and can be replaced', async ({page}) => {
   await openUpload(page);
 
-  await chooseFile(page, path.join(RESUME_DIRECTORY, 'invalid/scanned.pdf'));
+  await chooseFile(page, RESUME_PATHS.scanned);
   await expect(page.getByRole('alert')).toContainText(/Couldn't read this file.*scan or photo/);
-  await chooseFile(page, PDF_PATH, 'Retry with another file');
+  await chooseFile(page, RESUME_PATHS.pdf, 'Retry with another file');
 
   await expect(page.getByText('adaeze.okonkwo@example.com')).toBeVisible();
 });
@@ -109,7 +86,7 @@ test('an oversized file is refused with the limit', async ({page}) => {
 
 test('pasted text opens Fact Review', async ({page}) => {
   const user = await openUpload(page);
-  const text = readFileSync(path.join(RESUME_DIRECTORY, 'kowalczyk-pasted-plain.txt'), 'utf8');
+  const text = readFileSync(RESUME_PATHS.text, 'utf8');
 
   await getButton(page, 'Paste the text instead').click();
   await page.getByLabel('Resume text').fill(text);
@@ -147,7 +124,7 @@ test('a second upload proposes jobs and changes no saved one', async ({page}) =>
 
   await page.getByRole('tab', {name: 'Facts'}).click();
   await getButton(page, 'Upload another resume').click();
-  await chooseFile(page, DOCX_PATH);
+  await chooseFile(page, RESUME_PATHS.docx);
 
   await expect(page.getByText('We kept what you saved')).toBeVisible();
   const confirmedJobs = (await listJobs(user)).filter(job => job.confirmed);

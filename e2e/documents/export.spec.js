@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {readFile} from 'node:fs/promises';
 import {createOnboardedUser, expect, openApp, test} from '../support';
+import {exportDocument} from '../support/documents';
 import {DRAFT_TIMEOUT_MS, getButton} from '../support/drafts';
 import {buildLines, extractPageTexts, parseResume} from './pdfSupport';
 
@@ -32,14 +32,6 @@ async function approveAndOpen(page, user, draft) {
   await page.getByRole('button', {name: /A\/B Labs/}).click();
 }
 
-async function exportResume(page, formatName) {
-  await getButton(page, 'Export resume').click();
-  const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('button', {name: formatName}).click();
-  const download = await downloadPromise;
-  return {fileName: download.suggestedFilename(), bytes: await readFile(await download.path())};
-}
-
 test('a rejected line prints its original and a removed line is absent', async ({page}) => {
   const user = await createOnboardedUser();
   const draft = await createDraft(user);
@@ -50,7 +42,7 @@ test('a rejected line prints its original and a removed line is absent', async (
   await decide(removed, {decision: 'edited', editedText: ''});
   await approveAndOpen(page, user, draft);
 
-  const [text] = extractPageTexts((await exportResume(page, 'Share PDF')).bytes);
+  const [text] = extractPageTexts((await exportDocument(page, 'resume', 'Share PDF')).bytes);
 
   expect(text).toContain(rejected.originalText);
   expect(text).not.toContain(rejected.newText);
@@ -66,7 +58,7 @@ for (const [formatName, extension] of [
     const {jobs} = await user.call('GET', '/facts');
     await approveAndOpen(page, user, await createDraft(user));
 
-    const file = await exportResume(page, formatName);
+    const file = await exportDocument(page, 'resume', formatName);
 
     expect(file.fileName).toBe(`Castillo_Maya_A-B-Labs_Resume.${extension}`);
     expect(parseResume(file, testInfo).jobs.map(job => job.title)).toEqual(

@@ -1,0 +1,19 @@
+import {createOnboardedUser, openApp, test} from './support';
+import {closeSheet, openTab, pressButton} from './support/actions';
+
+test('settings, privacy and deletion', async ({page, context, capture}) => {
+  await openApp(page, await createOnboardedUser());
+  await openTab(page, 'Settings');
+  await capture('filled', 'Maya Castillo');
+  await pressButton(page, 'Sign out');
+  await capture('sign-out-sheet');
+  await closeSheet(page);
+  await pressButton(page, 'Privacy and your data');
+  await capture('privacy');
+  await capture('privacy-consent', 'Give permission');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Delete account');
+  await capture('delete-account');
+  await context.setOffline(true);
+  await capture('delete-account-offline', 'Type DELETE to confirm');
+});
