@@ -1,5 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {chunkedStorage} from './chunkedStorage';
+import {createQueryDataStorage, listStorageKeys} from './createQueryDataStorage';
 
 export const QUERY_CACHE_KEY = 'proofline.queryCache';
 // Increase this when a cached response changes shape.
@@ -7,7 +8,8 @@ const CACHE_FORMAT_VERSION = 1;
 const WRITE_INTERVAL_MS = 300;
 
 // Only paused mutations resume after a restart, so one that is in flight is stored as paused.
-function serializeClient({clientState, ...metadata}) {
+async function serializeClient({clientState, ...metadata}, dataStorage) {
+  const queries = await dataStorage.detachData(clientState.queries);
   const mutations = clientState.mutations.map(mutation => ({
     ...mutation,
     state: {...mutation.state, isPaused: true},
@@ -15,25 +17,28 @@ function serializeClient({clientState, ...metadata}) {
   return JSON.stringify({
     ...metadata,
     formatVersion: CACHE_FORMAT_VERSION,
-    clientState: {...clientState, mutations},
+    clientState: {...clientState, queries, mutations},
   });
 }
 
 // React Query's `buster` would discard the queued mutations together with the outdated responses.
-function deserializeClient(text) {
+async function deserializeClient(text, dataStorage) {
   const {formatVersion, clientState, ...metadata} = JSON.parse(text);
-  const queries = formatVersion === CACHE_FORMAT_VERSION ? clientState.queries : [];
+  const isCurrentFormat = formatVersion === CACHE_FORMAT_VERSION;
+  const queries = await dataStorage.attachData(isCurrentFormat ? clientState.queries : []);
   return {...metadata, clientState: {...clientState, queries}};
 }
 
 export function createPersistOptions() {
+  const dataStorage = createQueryDataStorage(`${QUERY_CACHE_KEY}:`);
+
   return {
     persister: createAsyncStoragePersister({
-      storage: chunkedStorage,
+      storage: AsyncStorage,
       key: QUERY_CACHE_KEY,
       throttleTime: WRITE_INTERVAL_MS,
-      serialize: serializeClient,
-      deserialize: deserializeClient,
+      serialize: client => serializeClient(client, dataStorage),
+      deserialize: text => deserializeClient(text, dataStorage),
     }),
     maxAge: Infinity,
     dehydrateOptions: {
@@ -46,6 +51,6 @@ export function createPersistOptions() {
   };
 }
 
-export function removePersistedCache() {
-  return chunkedStorage.removeItem(QUERY_CACHE_KEY);
+export async function removePersistedCache() {
+  await AsyncStorage.removeMany(await listStorageKeys(QUERY_CACHE_KEY));
 }

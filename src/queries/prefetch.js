@@ -6,7 +6,7 @@ import {
 } from './applications';
 import {createDraftQueryOptions, draftsQueryKey, getDraftQueryKey} from './drafts';
 
-// The persister serializes the whole cache on each change, so its size is bounded.
+// Each launch parses the whole cache before the first screen, so its size is bounded.
 export const MAX_PREFETCHED_APPLICATIONS = 100;
 export const PREFETCH_CONCURRENCY = 2;
 const FETCH_NOW = {staleTime: 0, retry: false};
