@@ -59,7 +59,7 @@ def reopen_application(session: Session, *, application: Application) -> None:
     application.follow_up_date = None
     application.has_followed_up = False
     # Fact edits skipped the documents while they were frozen.
-    recheck_drafts(session, user_id=application.user_id, application_id=application.id)
+    recheck_drafts(session, user_id=application.user_id, posting_id=application.posting_id)
 
 
 def delete_application(session: Session, *, application: Application) -> None:

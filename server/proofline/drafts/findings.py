@@ -10,6 +10,9 @@ from proofline.models.drafts import PIVOT_SECTIONS, ChangeType, DraftLine, Secti
 
 StoredFinding = dict[str, Any]
 
+# The kind of a finding that the verification call made, which the rules cannot reproduce.
+VERIFICATION_KIND = "verification"
+
 
 def resolve_citations(snapshot: Snapshot, cited_ids: list[str]) -> list[CitedFact]:
     """Return the cited facts and headings. Ids that `snapshot` lacks are skipped."""
@@ -25,6 +28,33 @@ def resolve_citations(snapshot: Snapshot, cited_ids: list[str]) -> list[CitedFac
         elif fact:
             citations.append(CitedFact(text))
     return citations
+
+
+def is_cited_verbatim(snapshot: Snapshot, span: str, *, cited_ids: list[str]) -> bool:
+    citations = resolve_citations(snapshot, cited_ids)
+    return any(span.casefold() in citation.text.casefold() for citation in citations)
+
+
+def list_standing_verdicts(
+    snapshot: Snapshot,
+    text: str,
+    *,
+    cited_ids: list[str],
+    verified_text: str,
+    findings: list[StoredFinding],
+) -> list[StoredFinding]:
+    """Return the verification findings on `verified_text` that still apply, relocated to `text`.
+
+    A finding applies until its words leave `text` or appear in a cited fact.
+    """
+    verdicts = []
+    for finding in findings:
+        span = verified_text[finding["start"] : finding["end"]]
+        start = text.find(span)
+        is_present = finding["kind"] == VERIFICATION_KIND and start >= 0
+        if is_present and not is_cited_verbatim(snapshot, span, cited_ids=cited_ids):
+            verdicts.append(finding | {"start": start, "end": start + len(span)})
+    return verdicts
 
 
 def check_text(
@@ -82,24 +112,32 @@ def check_new_text(snapshot: Snapshot, line: DraftLine) -> list[StoredFinding]:
     is_own_fact = line.change_type == ChangeType.UNCHANGED and line.original_text is not None
     if is_own_fact or line.change_type == ChangeType.REMOVED:
         return []
-    return check_text(
+    findings = check_text(
         snapshot,
         line.new_text,
         kind=get_line_kind(line),
         cited_ids=line.fact_ids,
         entry_id=line.entry_id,
     )
+    return findings + list_line_verdicts(snapshot, line, text=line.new_text)
 
 
 def check_edited_text(snapshot: Snapshot, line: DraftLine) -> list[StoredFinding]:
     if not line.edited_text:
         return []
-    return check_user_text(
+    findings = check_user_text(
         snapshot,
         line.edited_text,
         kind=get_line_kind(line),
         cited_ids=line.fact_ids,
         entry_id=line.entry_id,
+    )
+    return findings or list_line_verdicts(snapshot, line, text=line.edited_text)
+
+
+def list_line_verdicts(snapshot: Snapshot, line: DraftLine, *, text: str) -> list[StoredFinding]:
+    return list_standing_verdicts(
+        snapshot, text, cited_ids=line.fact_ids, verified_text=line.new_text, findings=line.findings
     )
 
 

@@ -42,7 +42,7 @@ class LineBuilder:
 
     def _build_bullet(self, fact: SnapshotFact, change: BulletChange | None) -> DraftLine:
         line = DraftLine(
-            section=self._get_section(fact.entry_id),
+            section=self._snapshot.get_section(fact.entry_id),
             entry_id=fact.entry_id,
             original_fact_id=fact.id,
             original_text=fact.text,
@@ -50,6 +50,7 @@ class LineBuilder:
             new_text=fact.text,
             reason="",
             fact_ids=[fact.id],
+            findings=[],
         )
         if change and change.action == "remove":
             line.change_type, line.new_text, line.reason = ChangeType.REMOVED, "", change.reason
@@ -61,7 +62,8 @@ class LineBuilder:
 
     def _build_addition(self, addition: WrittenLine, entry_id: str) -> DraftLine:
         known_id = entry_id if entry_id in self._snapshot.entries_by_id else None
-        return self._build_added_line(addition, self._get_section(known_id), entry_id=known_id)
+        section = self._snapshot.get_section(known_id)
+        return self._build_added_line(addition, section, entry_id=known_id)
 
     def _build_added_line(
         self,
@@ -78,11 +80,9 @@ class LineBuilder:
             new_text=written.text,
             reason=written.reason,
             fact_ids=self._references.get_ids(written.cites),
+            findings=[],
         )
         return self._finish_line(line, paragraph_index=paragraph_index)
-
-    def _get_section(self, entry_id: str | None) -> Section:
-        return self._snapshot.entries_by_id[entry_id].section if entry_id else Section.ADDITIONAL
 
     def _finish_line(self, line: DraftLine, *, paragraph_index: int = 0) -> DraftLine:
         line.paragraph_index = paragraph_index

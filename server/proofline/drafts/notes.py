@@ -4,7 +4,12 @@ from sqlalchemy.orm import Session
 
 from proofline.analysis.tracing import LineKind
 from proofline.core.limits import MAX_NOTE_CHARACTERS
-from proofline.drafts.findings import StoredFinding, check_text, check_user_text
+from proofline.drafts.findings import (
+    StoredFinding,
+    check_text,
+    check_user_text,
+    list_standing_verdicts,
+)
 from proofline.drafts.snapshot import Snapshot, create_snapshot
 from proofline.facts.fact_base import load_fact_base
 from proofline.models.applications import Application, Connection, OutreachNote
@@ -46,18 +51,25 @@ def build_note(
     if len(text) > budget or text.count(SLOTS[connection]) != 1:
         text, cited_ids = STANDARD_NOTES[connection].format(company=snapshot.company), []
     note = OutreachNote(connection=connection, text=text, fact_ids=cited_ids, is_edited=False)
-    note.findings = find_note_findings(snapshot, note)
+    note.findings = check_text(snapshot, text, kind=LineKind.outreach_note, cited_ids=cited_ids)
     return note
 
 
-def find_note_findings(snapshot: Snapshot, note: OutreachNote) -> list[StoredFinding]:
+def check_note_text(snapshot: Snapshot, note: OutreachNote, *, text: str) -> list[StoredFinding]:
+    """Check `text`, which is the current text of `note` or is about to replace it."""
     check = check_user_text if note.is_edited else check_text
-    return check(snapshot, note.text, kind=LineKind.outreach_note, cited_ids=note.fact_ids)
+    findings = check(snapshot, text, kind=LineKind.outreach_note, cited_ids=note.fact_ids)
+    return findings + list_standing_verdicts(
+        snapshot, text, cited_ids=note.fact_ids, verified_text=note.text, findings=note.findings
+    )
 
 
-def check_note(session: Session, *, application: Application, note: OutreachNote) -> None:
-    """Mark `note` as edited and check it against the current facts."""
+def save_note_edit(
+    session: Session, *, application: Application, note: OutreachNote, text: str
+) -> None:
+    """Replace the text of `note` and check it against the current facts."""
     fact_base = load_fact_base(session, user_id=application.user_id)
     snapshot = create_snapshot(fact_base, session.get_one(Posting, application.posting_id))
     note.is_edited = True
-    note.findings = find_note_findings(snapshot, note)
+    note.findings = check_note_text(snapshot, note, text=text)
+    note.text = text

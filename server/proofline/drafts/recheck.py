@@ -37,19 +37,26 @@ def recheck_drafts(session: Session, *, user_id: str, posting_id: str | None = N
     changes = []
     for context in contexts:
         previous = context.snapshot
-        complete = create_snapshot(fact_base, posting)
-        current = complete.restrict_to_ids(previous.used_ids)
-        if current != previous:
-            context = load_draft_context(session, user_id=user_id, draft_id=draft.id)
-            recheck_notes(session, context, complete)
-            apply_snapshot(context, current)
+        current = create_snapshot(fact_base, context.posting)
+        if current.restrict_to_ids(previous.used_ids) != previous:
+            changes.append((context, current))
+    if changes:
+        apply_snapshots(session, changes)
 
 
-def recheck_notes(session: Session, context: DraftContext, snapshot: Snapshot) -> None:
-    notes = session.scalars(select(OutreachNote).filter_by(application_id=context.application.id))
-    for note in notes:
-        if note.is_edited or has_changed(context.snapshot, snapshot, cited_ids=note.fact_ids):
-            note.findings = check_note_text(snapshot, note, text=note.text)
+def apply_snapshots(session: Session, changes: list[tuple[DraftContext, Snapshot]]) -> None:
+    """Load the lines and notes of all the changed drafts with two queries."""
+    lines: dict[str, list[DraftLine]] = {context.draft.id: context.lines for context, _ in changes}
+    for line in session.scalars(select(DraftLine).where(DraftLine.draft_id.in_(lines))):
+        lines[line.draft_id].append(line)
+    notes: dict[str, list[OutreachNote]] = {context.application.id: [] for context, _ in changes}
+    for note in session.scalars(select(OutreachNote).where(OutreachNote.application_id.in_(notes))):
+        notes[note.application_id].append(note)
+    for context, current in changes:
+        for note in notes[context.application.id]:
+            if note.is_edited or has_changed(context.snapshot, current, cited_ids=note.fact_ids):
+                note.findings = check_note_text(current, note, text=note.text)
+        apply_snapshot(context, current.restrict_to_ids(context.snapshot.used_ids))
 
 
 def apply_snapshot(context: DraftContext, current: Snapshot) -> None:

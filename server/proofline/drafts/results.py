@@ -54,6 +54,8 @@ def store_result(
         previous_lines = load_lines(session, draft_id=application.ready_draft_id)
         lines = merge_revision(previous_lines, lines, written.mentioned_fact_ids)
         application.revisions_used += 1
+        # A revision can drop or reorder sentences without leaving a pending line.
+        application.is_approved = False
     for sort_index, line in enumerate(lines):
         line.user_id, line.draft_id, line.sort_index = user_id, draft_id, sort_index
     session.add_all(lines)
@@ -65,7 +67,7 @@ def store_result(
     context.set_snapshot(draft_input.snapshot)
     refresh_review_state(context)
     # The user may have edited a fact while the model was writing.
-    recheck_drafts(session, user_id=user_id, application_id=application.id)
+    recheck_drafts(session, user_id=user_id, posting_id=application.posting_id)
 
 
 def store_notes(session: Session, *, application: Application, notes: list[OutreachNote]) -> None:

@@ -34,11 +34,24 @@ def decide_line(
     line.decision = decision.decision
     line.edited_text = decision.edited_text
     line.edit_findings = check_edited_text(context.snapshot, line)
+    if line.edit_findings:
+        add_new_facts_to_snapshot(session, context)
+        line.edit_findings = check_edited_text(context.snapshot, line)
     if decision.save_as_fact and line.edit_findings:
         save_edit_as_fact(session, context, line)
     is_accepted = line.decision in (Decision.APPROVED, Decision.EDITED)
     line.is_confirmed = is_accepted and decision.is_confirmed and bool(get_current_findings(line))
     refresh_review_state(context)
+
+
+def add_new_facts_to_snapshot(session: Session, context: DraftContext) -> None:
+    """Let facts that were confirmed after drafting support an edit. They add no line or entry."""
+    fact_base = load_fact_base(session, user_id=context.draft.user_id)
+    current = create_snapshot(fact_base, context.posting)
+    entry_ids = {None, *context.snapshot.entries_by_id}
+    fact_ids = [fact.id for fact in current.facts if fact.entry_id in entry_ids]
+    used_ids = list(dict.fromkeys([*context.snapshot.used_ids, *fact_ids]))
+    context.set_snapshot(current.restrict_to_ids(used_ids))
 
 
 def save_edit_as_fact(session: Session, context: DraftContext, line: DraftLine) -> None:
@@ -51,8 +64,7 @@ def save_edit_as_fact(session: Session, context: DraftContext, line: DraftLine) 
         job_id=None if is_education else entry_id,
         education_id=entry_id if is_education else None,
     )
-    current = create_snapshot(load_fact_base(session, user_id=line.user_id), context.posting)
-    context.set_snapshot(current.restrict_to_ids([*context.snapshot.used_ids, fact.id]))
+    add_new_facts_to_snapshot(session, context)
     line.fact_ids = [*line.fact_ids, fact.id]
     line.edit_findings = []
 

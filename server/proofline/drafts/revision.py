@@ -37,8 +37,11 @@ def merge_revision(
         else:
             merged.append(line)
 
+    bullet_fact_ids = {line.original_fact_id for line in new_lines if line.original_fact_id}
     for index, previous in enumerate(previous_lines):
-        if not previous.original_fact_id and previous.decision in PROTECTED_DECISIONS:
+        # An edit outlives the fact that it reworded; a rejection of that rewording does not.
+        kept_decisions = (Decision.EDITED,) if previous.original_fact_id else PROTECTED_DECISIONS
+        if previous.original_fact_id not in bullet_fact_ids and previous.decision in kept_decisions:
             position = sum(line.section == previous.section for line in previous_lines[:index])
             restore_added_line(merged, previous, position_in_section=position)
     return merged

@@ -53,11 +53,17 @@ class Snapshot(BaseModel):
     def facts_by_id(self) -> dict[str, SnapshotFact]:
         return {fact.id: fact for fact in self.facts}
 
+    def get_section(self, entry_id: str | None) -> Section:
+        return self.entries_by_id[entry_id].section if entry_id else Section.ADDITIONAL
+
     def restrict_to_ids(self, used_ids: list[str]) -> Self:
+        """Keep the items in `used_ids`, and any entry that one of those facts has moved to."""
         id_set = set(used_ids)
+        facts = [fact for fact in self.facts if fact.id in id_set]
+        entry_ids = id_set | {fact.entry_id for fact in facts}
         changes = {
-            "entries": [entry for entry in self.entries if entry.id in id_set],
-            "facts": [fact for fact in self.facts if fact.id in id_set],
+            "entries": [entry for entry in self.entries if entry.id in entry_ids],
+            "facts": facts,
             "used_ids": used_ids,
         }
         return type(self)(**{name: getattr(self, name) for name in Snapshot.model_fields} | changes)

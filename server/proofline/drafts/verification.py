@@ -5,7 +5,12 @@ from typing import Any
 
 from proofline.analysis.tracing import Finding
 from proofline.drafts.answers import Verdict, VerificationAnswer
-from proofline.drafts.findings import StoredFinding, resolve_citations
+from proofline.drafts.findings import (
+    VERIFICATION_KIND,
+    StoredFinding,
+    is_cited_verbatim,
+    resolve_citations,
+)
 from proofline.drafts.snapshot import Snapshot
 from proofline.models.applications import OutreachNote
 from proofline.models.drafts import ChangeType, DraftLine
@@ -45,18 +50,19 @@ def build_verification_payload(snapshot: Snapshot, items: list[Verifiable]) -> d
     }
 
 
-def apply_verdicts(items: list[Verifiable], answer: VerificationAnswer) -> None:
+def apply_verdicts(snapshot: Snapshot, items: list[Verifiable], answer: VerificationAnswer) -> None:
     """Clear or flag each item. An item without a verdict keeps its findings."""
     verdicts = {verdict.line: verdict for verdict in answer.verdicts}
     for number, item in enumerate(items, 1):
         if verdict := verdicts.get(number):
-            text = get_written_text(item)
-            item.findings = [] if verdict.is_supported else [build_finding(text, verdict)]
+            item.findings = [] if verdict.is_supported else [build_finding(snapshot, item, verdict)]
 
 
-def build_finding(text: str, verdict: Verdict) -> StoredFinding:
-    is_quoted = bool(verdict.unsupported_text) and verdict.unsupported_text in text
-    span = verdict.unsupported_text if is_quoted else text
+def build_finding(snapshot: Snapshot, item: Verifiable, verdict: Verdict) -> StoredFinding:
+    text, span = get_written_text(item), verdict.unsupported_text
+    # If a cited fact has the quoted words, the fault is in how the whole line uses them.
+    if not span or span not in text or is_cited_verbatim(snapshot, span, cited_ids=item.fact_ids):
+        span = text
     start = text.index(span)
     message = verdict.explanation or f"“{span}” isn't in your facts."
-    return asdict(Finding("verification", start, start + len(span), message, is_definite=True))
+    return asdict(Finding(VERIFICATION_KIND, start, start + len(span), message, is_definite=True))

@@ -129,4 +129,4 @@ async def verify_documents(llm: LlmClient, draft_input: DraftInput, written: Wri
     except (ModelError, TimeoutError) as error:
         logger.warning("verification_failed", cause=repr(error))
     else:
-        verification.apply_verdicts(items, answer)
+        verification.apply_verdicts(draft_input.snapshot, items, answer)

@@ -7,11 +7,12 @@ from tests.support.drafts import (
     ROUTES_FACT,
     TRAINING_FACT,
     approve_draft,
+    decide_line,
     find_line,
     generate_draft,
     reload_draft,
 )
-from tests.support.facts import save_facts
+from tests.support.facts import build_fact, build_job, save_facts
 from tests.support.scripted_model import VERIFICATION
 
 CORRECTED_FACT = ROUTES_FACT.replace("18%", "15%")
@@ -86,3 +87,52 @@ def test_applied_documents_never_change(client, draft, edit_fact, set_stage):
     edit_fact(0, CORRECTED_FACT)
 
     assert reload_draft(client, draft)["resumeLines"] == draft["resumeLines"]
+
+
+def find_employer(draft, text):
+    line_id = find_line(draft, text)["id"]
+    (employer,) = [
+        entry["organization"]
+        for section in draft["documents"]["resumes"]["ivy_mba"]["sections"]
+        for entry in section["entries"]
+        if any(line_id in role["lineIds"] for role in entry["roles"])
+    ]
+    return employer
+
+
+def test_moved_fact_prints_under_its_new_job(client, draft, fact_base):
+    first_job, _, last_job = fact_base["jobs"]
+
+    save_facts(client, jobs=[{**first_job, "facts": last_job["facts"]}])
+
+    assert find_employer(reload_draft(client, draft), TRAINING_FACT) == "Alder Logistics"
+
+
+def test_fact_moved_to_a_job_added_later_prints_under_it(client, draft, fact_base):
+    save_facts(client, jobs=[build_job(employer="Dunmore", facts=fact_base["jobs"][2]["facts"])])
+
+    assert find_employer(reload_draft(client, draft), TRAINING_FACT) == "Dunmore"
+
+
+def test_lines_follow_a_job_that_becomes_an_activity(client, draft, fact_base):
+    save_facts(client, jobs=[{**fact_base["jobs"][2], "kind": "activity"}])
+
+    assert find_line(reload_draft(client, draft), TRAINING_FACT)["section"] == "leadership"
+
+
+def test_corrected_company_flags_the_sentence_that_names_the_old_one(client, draft):
+    client.patch(f"/postings/{draft['postingId']}", json={"company": "Harborview"})
+
+    opening = reload_draft(client, draft)["coverLetterLines"][0]
+    assert ("Northwind" in opening["finalText"], opening["needsCheck"]) == (True, True)
+
+
+def test_fact_added_after_drafting_supports_an_edit(client, draft, fact_base):
+    text = "Trained 12 planners in Python"
+    save_facts(client, jobs=[{**fact_base["jobs"][2], "facts": [build_fact(text)]}])
+
+    response = decide_line(
+        client, draft, find_line(draft, TRAINING_FACT), "edited", editedText=text
+    )
+
+    assert not find_line(response.json(), TRAINING_FACT)["needsCheck"]

@@ -12,6 +12,7 @@ from tests.support.drafts import (
     reload_draft,
     revise_draft,
 )
+from tests.support.facts import save_facts
 from tests.support.scripted_model import LETTER, RESUME, VERIFICATION
 
 USER_SENTENCE = "I hope to talk with you about this role."
@@ -46,6 +47,21 @@ def test_edited_bullet_survives(client, draft, fake_llm):
     fake_llm.set_fields(RESUME, changes=[build_change("F1", "Redesigned routes")])
 
     assert find_line(revise_draft(client, draft), ROUTES_FACT)["finalText"] == "Cut time 18%"
+
+
+def test_edited_bullet_survives_the_deletion_of_its_fact(client, draft, fact_base):
+    decide_line(client, draft, find_line(draft, ROUTES_FACT), "edited", editedText="Cut time 18%")
+    save_facts(client, deletedIds=[fact_base["jobs"][0]["facts"][0]["id"]])
+
+    revision = revise_draft(client, draft)
+
+    assert "Cut time 18%" in [line["finalText"] for line in revision["resumeLines"]]
+
+
+def test_revision_needs_its_own_approval(client, draft):
+    approve_draft(client, draft)
+
+    assert not revise_draft(client, draft)["isApproved"]
 
 
 def test_rejected_bullet_survives(client, draft, fake_llm):
