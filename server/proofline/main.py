@@ -4,7 +4,7 @@ import httpx
 
 from proofline.api import create_app
 from proofline.core.logging import configure_logging
-from proofline.core.settings import Settings
+from proofline.core.settings import load_settings
 from proofline.integrations.app_stores.stores import create_app_stores
 from proofline.integrations.hiring_sites import (
     HiringSites,
@@ -18,7 +18,7 @@ from proofline.runtime import Integrations, create_runtime
 from proofline.worker import create_worker
 
 configure_logging()
-settings = Settings()
+settings = load_settings()
 platform_http_client = httpx.Client(timeout=10)
 employer_boards = load_employer_boards(settings.extra_boards_path)
 runtime = create_runtime(

@@ -55,6 +55,12 @@ def configure_logging() -> None:
     )
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("proofline").setLevel(logging.INFO)
+    # uvicorn installs plain-text handlers, and at INFO it logs each client's address.
+    for name in ("uvicorn", "uvicorn.error", "uvicorn.access"):
+        uvicorn_logger = logging.getLogger(name)
+        uvicorn_logger.handlers.clear()
+        uvicorn_logger.setLevel(logging.WARNING)
+        uvicorn_logger.propagate = True
 
 
 class RequestLogMiddleware:

@@ -1,6 +1,7 @@
+import sys
 from typing import Annotated, Literal
 
-from pydantic import Field, FilePath, SecretStr
+from pydantic import Field, FilePath, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 RequiredText = Annotated[str, Field(min_length=1)]
@@ -40,7 +41,7 @@ class Settings(BaseSettings):
     google_web_client_id: str | None = None
     google_service_account_path: FilePath | None = None
 
-    llm_base_url: RequiredText
+    llm_base_url: Annotated[str, Field(pattern=r"^https?://")]
     llm_model: RequiredText
     llm_api_key: SecretStr | None = None
     llm_provider_name: RequiredText
@@ -55,3 +56,12 @@ class Settings(BaseSettings):
 
     draft_cancel_window_seconds: float = 3
     draft_deadline_seconds: float = 180
+
+
+def load_settings() -> Settings:
+    """Exit with one line for each variable that is missing or invalid."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        sys.exit("\n".join(["Invalid settings in the environment or .env:", *lines]))

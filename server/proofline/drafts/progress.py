@@ -62,8 +62,27 @@ async def receive_token(websocket: WebSocket) -> str:
         raise UnauthorizedError from error
 
 
-async def send_progress(websocket: WebSocket, runtime: Runtime, draft_id: str) -> None:
+async def wait_for_disconnect(websocket: WebSocket) -> None:
+    while (await websocket.receive())["type"] != "websocket.disconnect":
+        pass
+
+
+async def send_progress_until_disconnect(
+    websocket: WebSocket, runtime: Runtime, draft_id: str
+) -> None:
+    """A closed socket must end its handler, which the server's shutdown waits for."""
     token = await receive_token(websocket)
+    sender = asyncio.create_task(send_progress(websocket, runtime, token, draft_id))
+    watcher = asyncio.create_task(wait_for_disconnect(websocket))
+    try:
+        finished, _ = await asyncio.wait([sender, watcher], return_when=asyncio.FIRST_COMPLETED)
+        finished.pop().result()
+    finally:
+        sender.cancel()
+        watcher.cancel()
+
+
+async def send_progress(websocket: WebSocket, runtime: Runtime, token: str, draft_id: str) -> None:
     async with (
         redis.asyncio.Redis.from_url(runtime.settings.redis_url) as client,
         client.pubsub() as subscription,
@@ -84,7 +103,7 @@ async def stream_progress(websocket: WebSocket, runtime: AppRuntime, draft_id: s
     await websocket.accept()
     close_code = 1000
     try:
-        await send_progress(websocket, runtime, draft_id)
+        await send_progress_until_disconnect(websocket, runtime, draft_id)
     except ApiError as error:
         close_code = CLOSE_CODE_BASE + error.status_code
     except RedisError:

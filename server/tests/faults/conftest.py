@@ -91,9 +91,14 @@ def blocked_model_call(fake_llm, model_url):
 
 
 @pytest.fixture
-def start_worker(runtime, redis_server, model_url):
-    """Return a function that starts a Celery process with the periodic schedule."""
+def start_module(runtime, redis_server, model_url):
+    """Return a function that runs a Python module against this test's storage and model."""
     environment = {
+        "SECRET_KEY": runtime.settings.secret_key.get_secret_value(),
+        "SMTP_HOST": runtime.settings.smtp_host,
+        "MAIL_SENDER": runtime.settings.mail_sender,
+        "LLM_MODEL": runtime.settings.llm_model,
+        "LLM_PROVIDER_NAME": runtime.settings.llm_provider_name,
         "DATABASE_URL": runtime.settings.database_url,
         "REDIS_URL": redis_server.url,
         "REDIS_KEY_PREFIX": runtime.settings.redis_key_prefix,
@@ -101,5 +106,12 @@ def start_worker(runtime, redis_server, model_url):
         "LLM_RESPONSE_FORMAT": "json_schema",
     }
     with ExitStack() as cleanup:
-        arguments = [sys.executable, "-m", "dev.worker"]
-        yield lambda: cleanup.enter_context(run_process(arguments, environment))
+        yield lambda *arguments: cleanup.enter_context(
+            run_process([sys.executable, "-m", *arguments], environment)
+        )
+
+
+@pytest.fixture
+def start_worker(start_module):
+    """Return a function that starts a Celery process with the periodic schedule."""
+    return lambda: start_module("dev.worker")
