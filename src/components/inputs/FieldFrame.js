@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing} from '../../theme';
+import {FocusArea} from '../layout/FormScrollView';
 import {Hint} from '../text/Hint';
 import {Text} from '../text/Text';
 
@@ -8,7 +9,7 @@ import {Text} from '../text/Text';
 export function FieldFrame({label, hint, error, children, style}) {
   useAnnouncement(error);
   return (
-    <View style={[styles.frame, style]}>
+    <FocusArea style={[styles.frame, style]}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (
@@ -23,7 +24,7 @@ export function FieldFrame({label, hint, error, children, style}) {
           {hint}
         </Text>
       ) : null}
-    </View>
+    </FocusArea>
   );
 }
 

@@ -6,11 +6,12 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import {useCallback, useContext, useState} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing, useThemedStyles} from '../../theme';
 import {OfflineBanner} from '../feedback/OfflineBanner';
 import {SnackbarOffsetContext} from '../feedback/SnackbarProvider';
+import {FormScrollView} from './FormScrollView';
 import {Header} from './Header';
 
 function useDefaultBackHandler() {
@@ -87,10 +88,9 @@ export function Screen({
       </View>
       <OfflineBanner message={offlineMessage} />
       {scrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
           refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
             plain && styles.plainPadding,
@@ -98,7 +98,7 @@ export function Screen({
             contentStyle,
           ]}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.body, {paddingBottom: bodyBottomInset}, contentStyle]}>
           {children}

@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, ScrollView, View} from 'react-native';
+import {Animated, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing, useThemedStyles} from '../../theme';
 import {IconButton} from '../buttons/IconButton';
+import {FormScrollView} from '../layout/FormScrollView';
 import {Text} from '../text/Text';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
@@ -50,14 +51,14 @@ export function SheetPanel({title, headerRight, footer, onRequestClose, contentS
           </View>
         </View>
       </GestureDetector>
-      <ScrollView
+      <FormScrollView
         alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
         onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
+        style={styles.body}
         contentContainerStyle={[styles.content, contentStyle]}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer ? (
         <View style={[styles.footer, isScrollable && styles.dividedFooter]}>{footer}</View>
       ) : null}
@@ -89,6 +90,7 @@ const createStyles = ({colors, radii, sizes}) => ({
     paddingRight: spacing.sm,
   },
   title: {flex: 1},
+  body: {flexGrow: 0},
   content: {
     gap: spacing.md,
     paddingHorizontal: 20,

@@ -1,9 +1,17 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, ErrorNotice, Hint, Notice, RoundIcon, Screen, Text} from '../../components';
+import {
+  Button,
+  ErrorNotice,
+  FocusArea,
+  Hint,
+  Notice,
+  RoundIcon,
+  Screen,
+  Text,
+} from '../../components';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {useScrollAboveKeyboard} from '../../hooks/useScrollAboveKeyboard';
 import {useRequestCodeMutation, useVerifyCodeMutation} from '../../queries/signIn';
 import {spacing} from '../../theme';
 import {CODE_LENGTH, CodeInput} from './CodeInput';
@@ -22,7 +30,6 @@ export function SignInCodeScreen({route}) {
   const verifyCode = useVerifyCodeMutation();
   const resendCode = useRequestCodeMutation();
   const {remainingSeconds, restartCountdown} = useCountdown(RESEND_DELAY_SECONDS);
-  const {scrollRef, onFormLayout} = useScrollAboveKeyboard();
   const needsNewCode = UNUSABLE_CODE_ERRORS.includes(verifyCode.error?.code);
   const canResend = remainingSeconds === 0 || needsNewCode;
   useAnnouncement(verifyCode.isPending ? t('code.checking') : null);
@@ -61,7 +68,7 @@ export function SignInCodeScreen({route}) {
     });
 
   return (
-    <Screen plain scrollRef={scrollRef} offlineMessage={t('offlineMessage')}>
+    <Screen plain offlineMessage={t('offlineMessage')}>
       <RoundIcon icon="email-outline" tone="accent" size={56} />
       <Text role="heading" variant="display">
         {t('code.title')}
@@ -72,7 +79,7 @@ export function SignInCodeScreen({route}) {
         </Text>
         <Text variant="bodyStrong">{email}</Text>
       </View>
-      <View style={styles.form} onLayout={onFormLayout}>
+      <FocusArea style={styles.form}>
         <CodeInput
           ref={inputRef}
           value={code}
@@ -97,7 +104,7 @@ export function SignInCodeScreen({route}) {
           onPress={requestNewCode}
         />
         <Hint>{t('code.hint')}</Hint>
-      </View>
+      </FocusArea>
     </Screen>
   );
 }

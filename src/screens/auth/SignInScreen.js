@@ -1,10 +1,17 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {object, string} from 'yup';
-import {Button, ErrorNotice, FormTextField, Notice, Screen, Text} from '../../components';
-import {useScrollAboveKeyboard} from '../../hooks/useScrollAboveKeyboard';
+import {
+  Button,
+  ErrorNotice,
+  FocusArea,
+  FormTextField,
+  Notice,
+  Screen,
+  Text,
+} from '../../components';
 import {ROUTES} from '../../navigation/routes';
 import {useRequestCodeMutation} from '../../queries/signIn';
 import {selectSessionStatus} from '../../redux/sessionSlice';
@@ -21,7 +28,6 @@ export function SignInScreen({navigation}) {
   const {t} = useTranslation('auth');
   const isSessionExpired = useSelector(selectSessionStatus) === 'expired';
   const requestCode = useRequestCodeMutation();
-  const {scrollRef, onFormLayout} = useScrollAboveKeyboard();
   const openCodeScreen = email => navigation.navigate(ROUTES.SignInCode, {email});
 
   const form = useFormik({
@@ -42,9 +48,9 @@ export function SignInScreen({navigation}) {
   const error = requestCode.variables === normalizeEmail(form.values.email) && requestCode.error;
 
   return (
-    <Screen plain scrollRef={scrollRef} offlineMessage={t('offlineMessage')}>
+    <Screen plain offlineMessage={t('offlineMessage')}>
       <SignInHero />
-      <View style={styles.form} onLayout={onFormLayout}>
+      <FocusArea style={styles.form}>
         {isSessionExpired ? (
           <Notice tone="accent" icon="lock-outline" message={t('sessionExpired')} />
         ) : null}
@@ -79,7 +85,7 @@ export function SignInScreen({navigation}) {
         <Text variant="caption" color="textSecondary" align="center">
           {t('promise')}
         </Text>
-      </View>
+      </FocusArea>
     </Screen>
   );
 }

@@ -18,7 +18,6 @@ import {useFactsQuery, useSaveFactsMutation} from '../../queries/facts';
 import {buildProfileUpdate, ContactFields, getContactValues} from './forms/ContactFields';
 import {contactSchema, targetsSchema} from './forms/schemas';
 import {getTargetValues, TargetFields} from './forms/TargetFields';
-import {useSubmitAfterBlur} from './forms/useSubmitAfterBlur';
 
 const profileSchema = contactSchema.concat(targetsSchema);
 
@@ -64,13 +63,12 @@ function ProfileForm({profile, account, onSaved}) {
       }),
   });
   const {discardSheetProps, allowLeaving} = useUnsavedEditsGuard(form.dirty);
-  const {submit, blurProps} = useSubmitAfterBlur(form);
 
   const handleSave = () => {
     if (!form.isValid) {
       scrollRef.current?.scrollTo({y: 0});
     }
-    submit();
+    form.submitForm();
   };
   const footer = (
     <>
@@ -96,7 +94,7 @@ function ProfileForm({profile, account, onSaved}) {
       <Hint icon="shield-lock-outline">{t('review.hint.profile')}</Hint>
       <SectionLabel>{t('profile.targets')}</SectionLabel>
       <Card>
-        <TargetFields form={form} blurProps={blurProps} />
+        <TargetFields form={form} />
       </Card>
       <DiscardSheet {...discardSheetProps} />
     </Screen>

@@ -8,7 +8,6 @@ import {useFactsQuery} from '../../queries/facts';
 import {spacing} from '../../theme';
 import {targetsSchema} from '../facts/forms/schemas';
 import {getTargetValues, TargetFields} from '../facts/forms/TargetFields';
-import {useSubmitAfterBlur} from '../facts/forms/useSubmitAfterBlur';
 import {PageHeading} from './PageHeading';
 
 export function TargetsScreen() {
@@ -40,12 +39,15 @@ function TargetsForm({initialValues}) {
     onSubmit: values => updateAccount.mutate({...values, isOnboarded: true}),
   });
   const {discardSheetProps} = useUnsavedEditsGuard(form.dirty);
-  const {submit, blurProps} = useSubmitAfterBlur(form);
 
   const footer = (
     <>
       <ErrorNotice error={updateAccount.error} area="onboarding" />
-      <Button label={t('targets.finish')} loading={updateAccount.isPending} onPress={submit} />
+      <Button
+        label={t('targets.finish')}
+        loading={updateAccount.isPending}
+        onPress={() => form.submitForm()}
+      />
     </>
   );
   return (
@@ -55,7 +57,7 @@ function TargetsForm({initialValues}) {
       contentStyle={styles.content}
       footer={footer}>
       <PageHeading step={3} title={t('targets.title')} message={t('targets.message')} />
-      <TargetFields form={form} blurProps={blurProps} />
+      <TargetFields form={form} />
       <DiscardSheet {...discardSheetProps} />
     </Screen>
   );

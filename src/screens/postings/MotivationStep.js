@@ -8,7 +8,6 @@ import {ConsentSheet} from './ConsentSheet';
 import {createAnswerSchema} from './createAnswerSchema';
 import {DraftButton} from './DraftButton';
 import {PromptField} from './PromptField';
-import {useScrollToField} from './useScrollToField';
 import {useStartDraft} from './useStartDraft';
 
 export function MotivationStep({posting, queuedUrl, notice}) {
@@ -24,7 +23,6 @@ export function MotivationStep({posting, queuedUrl, notice}) {
   });
   const isPending = update.isPending || draft.isPending;
   const {discardSheetProps, allowLeaving} = useUnsavedEditsGuard(isUnsaved(form.values));
-  const {scrollRef, onFieldLayout} = useScrollToField();
 
   const footer = (
     <DraftButton
@@ -38,7 +36,6 @@ export function MotivationStep({posting, queuedUrl, notice}) {
 
   return (
     <Screen
-      scrollRef={scrollRef}
       title={t('motivation.header')}
       subtitle={t('motivation.optional')}
       headerRight={<CreditPill />}
@@ -48,7 +45,6 @@ export function MotivationStep({posting, queuedUrl, notice}) {
         <SectionLabel>{t('motivation.purpose')}</SectionLabel>
         <PromptField
           prompt={t('motivation.prompt', {company: posting.company})}
-          onLayout={onFieldLayout}
           form={form}
           name="motivation"
           label={t('motivation.title')}

@@ -1,18 +1,15 @@
-import {View} from 'react-native';
 import {FormTextField, Text} from '../../components';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 /** A question and the field for its answer. Remaining props go to the FormTextField. */
-export function PromptField({prompt, onLayout, ...fieldProps}) {
+export function PromptField({prompt, ...fieldProps}) {
   useAnnouncement(prompt);
   return (
     <>
       <Text role="heading" variant="title">
         {prompt}
       </Text>
-      <View onLayout={onLayout}>
-        <FormTextField hideLabel multiline {...fieldProps} />
-      </View>
+      <FormTextField hideLabel multiline {...fieldProps} />
     </>
   );
 }

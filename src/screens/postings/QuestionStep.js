@@ -19,7 +19,6 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useUnsavedEditsGuard} from '../../hooks/useUnsavedEditsGuard';
 import {createAnswerSchema} from './createAnswerSchema';
 import {PromptField} from './PromptField';
-import {useScrollToField} from './useScrollToField';
 
 /** Each option's `entryIds` says where the server stores the answer. */
 function buildEntryOptions({jobs, education}, t) {
@@ -75,7 +74,6 @@ export function QuestionStep({
   const hasAnswer = Boolean(form.values.answer.trim());
   const isUnavailable = !isOnline || Boolean(pendingAnswer);
   const {discardSheetProps} = useUnsavedEditsGuard(hasAnswer);
-  const {scrollRef, onFieldLayout} = useScrollToField();
 
   const chooseEntryAndSave = entry => {
     form.setFieldValue('entry', entry);
@@ -107,7 +105,6 @@ export function QuestionStep({
 
   return (
     <Screen
-      scrollRef={scrollRef}
       title={t('question.title')}
       subtitle={t('question.position', {current, total})}
       headerRight={
@@ -123,7 +120,6 @@ export function QuestionStep({
         <Notice tone="accent" title={question.requirement} />
         <PromptField
           prompt={question.prompt}
-          onLayout={onFieldLayout}
           form={form}
           name="answer"
           label={t('question.answerLabel')}

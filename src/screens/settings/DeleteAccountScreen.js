@@ -1,9 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button, ErrorNotice, Notice, Screen, Text, TextField, useSnackbar} from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useScrollAboveKeyboard} from '../../hooks/useScrollAboveKeyboard';
 import {useAccountQuery} from '../../queries/account';
 import {useDeleteAccountMutation} from '../../queries/accountDeletion';
 import {useCreditsQuery} from '../../queries/credits';
@@ -21,7 +19,6 @@ export function DeleteAccountScreen() {
   const isOnline = useIsOnline();
   const {data: account} = useAccountQuery();
   const {data: credits} = useCreditsQuery();
-  const {scrollRef, onFormLayout} = useScrollAboveKeyboard();
   const [confirmation, setConfirmation] = useState('');
   const deleteAccount = useDeleteAccountMutation({
     onDeleted: ({needsAppleRevocation}) =>
@@ -50,7 +47,6 @@ export function DeleteAccountScreen() {
     <Screen
       title={t('deletion.title')}
       offlineMessage={t('deletion.offlineMessage')}
-      scrollRef={scrollRef}
       footer={footer}>
       <Text role="heading" variant="title">
         {t('deletion.heading')}
@@ -69,18 +65,17 @@ export function DeleteAccountScreen() {
           message={t('deletion.noRefund')}
         />
       ) : null}
-      <View onLayout={onFormLayout}>
-        <TextField
-          onPage
-          label={t('deletion.confirmLabel', {word})}
-          value={confirmation}
-          onChangeText={setConfirmation}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
-      </View>
+
+      <TextField
+        onPage
+        label={t('deletion.confirmLabel', {word})}
+        value={confirmation}
+        onChangeText={setConfirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
     </Screen>
   );
 }

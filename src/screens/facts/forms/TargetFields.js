@@ -10,11 +10,10 @@ export const getTargetValues = ({school, targetTitles, targetCities}) => ({
   targetCities,
 });
 
-/** `blurProps` comes from useSubmitAfterBlur. */
-export function TargetFields({form, blurProps}) {
+export function TargetFields({form}) {
   const {t} = useTranslation('facts');
   return (
-    <View style={styles.fields} onBlur={blurProps.onBlur}>
+    <View style={styles.fields}>
       <FormTextField
         form={form}
         name="school"
@@ -26,7 +25,6 @@ export function TargetFields({form, blurProps}) {
       {['targetTitles', 'targetCities'].map(name => (
         <TagInput
           key={name}
-          ref={blurProps.registerInput(name)}
           label={t(`targets.${name}.label`)}
           placeholder={t(`targets.${name}.placeholder`)}
           suggestions={t(`targets.${name}.suggestions`, {returnObjects: true})}
