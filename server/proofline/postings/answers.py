@@ -48,8 +48,12 @@ def review_posting(session: Session, *, posting: Posting) -> tuple[Evidence, lis
             declined_terms.extend(question.terms)
         elif answer:
             answered_subjects.append(tuple(question.terms))
-    headings = [*(job.title for job in jobs), *(entry.degree for entry in education)]
-    evidence = Evidence([*text_by_fact_id.values(), *headings], answered_subjects)
+    evidence = Evidence(
+        text_by_fact_id.values(),
+        answered_subjects,
+        titles=[*(job.title for job in jobs), *(entry.degree for entry in education)],
+        employers=[job.employer for job in jobs],
+    )
     return evidence, plan_questions(list_requirements(posting), evidence, declined_terms)
 
 

@@ -1,18 +1,20 @@
 """Compare requirements with what a user's facts show."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Literal
 
 from proofline.analysis.lexicon import find_terms, get_skill_kind, stem_word
 from proofline.analysis.postings.subjects import Subject, find_subjects, list_content_words
-from proofline.analysis.postings.vocabulary import compile_patterns, load_words
+from proofline.analysis.postings.vocabulary import compile_patterns, load_data, load_words
 
 Coverage = Literal["covered", "gap", "not_checked"]
 
 _NEGATION = compile_patterns("subjects", "negations")
 _DENIAL_WORDS = load_words("subjects", "denial_words")
+_PATTERN_BY_TERM = {term: compile_patterns("evidence", term) for term in load_data("evidence")}
+_INDUSTRIES = frozenset(load_data("prompts")["terms_by_kind"]["industry"])
 _CLAUSE_BREAK = re.compile(r"[;!?]|\.(?!\w)|\b(?:but|though|although|however)\b", re.IGNORECASE)
 _COUNT = r"(?:\d|\b(?:one|two|three|four|five|six|seven|eight|ten))"
 _YEARS = re.compile(rf"{_COUNT}[+) ]{{1,3}}(?:or more )?(?:years?|yrs)\b", re.IGNORECASE)
@@ -30,15 +32,32 @@ class _Statement:
 class Evidence:
     """What a user's texts show, and the subjects that the user has answered a question about."""
 
-    def __init__(self, texts: Iterable[str], answered_subjects: Iterable[Subject] = ()) -> None:
-        self._statements = [_analyze_text(text) for text in texts]
-        self._terms = frozenset().union(*(statement.terms for statement in self._statements))
+    def __init__(
+        self,
+        texts: Iterable[str],
+        answered_subjects: Iterable[Subject] = (),
+        *,
+        titles: Sequence[str] = (),
+        employers: Sequence[str] = (),
+    ) -> None:
+        self._statements = [_analyze_text(text) for text in (*texts, *titles)]
+        # An employer's name shows its industry, but working at SAP does not show the tool.
+        industries = find_terms("\n".join(employers)) & _INDUSTRIES
+        self._terms = industries.union(*(statement.terms for statement in self._statements))
+        self._heading_stems = _stem_content_words(" ".join([*titles, *employers]))
         self._answered_subjects = list(answered_subjects)
 
     def shows_subject(self, subject: Subject) -> bool:
-        return any(map(self._shows_term, subject)) or any(
+        show = self._shows_alternative if len(subject) > 1 else self._shows_term
+        return any(map(show, subject)) or any(
             includes_subject(subject, answered) for answered in self._answered_subjects
         )
+
+    def _shows_alternative(self, term: str) -> bool:
+        # In "sales or consulting" one word names a line of work, which "grew sales" does not show.
+        if term.isalpha() and term.islower() and not get_skill_kind(term):
+            return stem_word(term) in self._heading_stems
+        return self._shows_term(term)
 
     def _shows_term(self, term: str) -> bool:
         if get_skill_kind(term):
@@ -74,7 +93,8 @@ def starts_with_negation(answer: str) -> bool:
 
 def _analyze_text(text: str) -> _Statement:
     affirmed_text = "\n".join(_NEGATION.split(clause)[0] for clause in _CLAUSE_BREAK.split(text))
-    return _Statement(find_terms(affirmed_text), _stem_content_words(affirmed_text))
+    implied = {term for term, pattern in _PATTERN_BY_TERM.items() if pattern.search(affirmed_text)}
+    return _Statement(find_terms(affirmed_text) | implied, _stem_content_words(affirmed_text))
 
 
 def _stem_content_words(text: str) -> frozenset[str]:

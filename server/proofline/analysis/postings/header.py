@@ -19,8 +19,9 @@ _CITY = rf"{_CAPITALIZED_WORD}(?: {_CAPITALIZED_WORD}){{0,2}}"
 _CITY_AND_STATE = rf"{_CITY}, (?!VP|AI|HR|IT)[A-Z]{{2}}\b"
 _REMOTE = r"Remote\b(?:(?: [-–]|,) [\w ,]+| \([\w ,]+\))?"
 _ADDRESS_LINE = rf"^{_CITY}(?:, {_CITY}){{1,2}}(?=$| [·(])"
-_PLACE = re.compile(rf"\b(?:{_CITY_AND_STATE}|{_REMOTE}|{_ADDRESS_LINE})")
+_LOCATION = re.compile(rf"\b(?:{_CITY_AND_STATE}|{_REMOTE}|{_ADDRESS_LINE})")
 _COMPANY_LINE = re.compile(r"(?!Apply|Save|Share|Full|Part|Hybrid|Remote)[\w&.'’ -]{2,40}")
+_FIELD_SEPARATOR = re.compile(r" [-–—•·|] ")
 _TITLE_SUFFIX = re.compile(r" (?:at|@|[|·]) .*")
 _LEADING_LINE_COUNT = 3
 _HEADER_LINE_COUNT = 25
@@ -51,8 +52,8 @@ def find_location(text: str) -> str:
     if labelled_value := _find_labelled_value(rows, _LOCATION_LABEL):
         return labelled_value
     header_rows = [row for row in rows[:_HEADER_LINE_COUNT] if len(row) <= _MAX_FIELD_LENGTH]
-    places = (_PLACE.search(row) for row in header_rows if not is_job_title(row))
-    return next((place[0] for place in places if place), "")
+    matches = (_LOCATION.search(row) for row in header_rows if not is_job_title(row))
+    return next((match[0] for match in matches if match), "")
 
 
 def find_subtitle(text: str, *, title: str) -> str:
@@ -65,11 +66,15 @@ def find_subtitle(text: str, *, title: str) -> str:
 
 
 def find_header_company(text: str, *, title: str) -> str:
-    """Job boards print the company next to the title, and the location below both."""
-    rows = [line.text for line in split_lines(text)[:_HEADER_LINE_COUNT]]
+    """Job boards print the company next to the title, and the location after both."""
+    rows = [
+        field
+        for line in split_lines(text)[:_HEADER_LINE_COUNT]
+        for field in ([title] if line.text == title else _FIELD_SEPARATOR.split(line.text))
+    ]
     for first, second, third in zip(rows, rows[1:], rows[2:], strict=False):
         company = second if first == title else first
-        if title in (first, second) and _PLACE.match(third) and _COMPANY_LINE.fullmatch(company):
+        if title in (first, second) and _LOCATION.match(third) and _COMPANY_LINE.fullmatch(company):
             return company
     return ""
 

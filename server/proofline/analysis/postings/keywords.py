@@ -36,14 +36,19 @@ def extract_keywords(text: str, *, company: str = "") -> list[str]:
     phrases = [term for requirement in requirements for term in _list_phrases(requirement)]
     scores: Counter[str] = Counter()
     for requirement in requirements:
-        terms = [match.term for match in find_skills(requirement.text)]
-        for term in dict.fromkeys([*terms, *filter(is_proper_name, _list_phrases(requirement))]):
-            scores[term] += _REQUIRED_WEIGHT if requirement.is_required else _PREFERRED_WEIGHT
+        for term in dict.fromkeys(chain.from_iterable(find_subjects(requirement.text))):
+            if get_skill_kind(term) or is_proper_name(term):
+                scores[term] += _REQUIRED_WEIGHT if requirement.is_required else _PREFERRED_WEIGHT
     for line in role_lines:
         for match in find_skills(line):
             scores[match.term] += _DUTY_WEIGHT
     ranked_terms = (term for term, _ in scores.most_common())
-    keywords = [term for term in ranked_terms if not find_covered_keywords(company, [term])]
+    # A company that makes a tool names it throughout, without asking for it.
+    keywords = [
+        term
+        for term in ranked_terms
+        if get_skill_kind(term) == "skill" or not find_covered_keywords(company, [term])
+    ]
 
     traits = find_covered_keywords("\n".join(role_lines), load_data("subjects")["trait_keywords"])
     for candidate in chain(phrases, traits, _rank_recurring_phrases(role_lines)):

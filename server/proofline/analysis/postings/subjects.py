@@ -3,12 +3,12 @@
 import re
 from collections.abc import Iterator
 from functools import lru_cache
-from itertools import pairwise
+from itertools import dropwhile, pairwise
 from typing import NamedTuple
 
 from proofline.analysis.lexicon import find_skills, get_skill_kind
 from proofline.analysis.postings.sentences import split_sentences
-from proofline.analysis.postings.vocabulary import compile_patterns, load_words
+from proofline.analysis.postings.vocabulary import compile_patterns, load_data, load_words
 
 # Alternatives: any one of them satisfies the requirement, as in "SQL, Python or R".
 Subject = tuple[str, ...]
@@ -16,11 +16,16 @@ Subject = tuple[str, ...]
 _CUE = compile_patterns("subjects", "cues")
 _SUBJECT_END = compile_patterns("subjects", "subject_ends")
 _PRIVATE_TOPIC = compile_patterns("subjects", "private_topics")
+_WAIVER = compile_patterns("subjects", "waivers")
+_LANGUAGE_CUE = compile_patterns("subjects", "language_cues")
 _TRAIT_CUE = compile_patterns("subjects", "trait_cues")
 _DEGREE_CUE = compile_patterns("subjects", "degree_cues")
 _VAGUE_WORD = compile_patterns("subjects", "vague_words")
 _GENERIC_WORDS = load_words("subjects", "generic_words")
 _STOP_WORDS = load_words("subjects", "stop_words")
+_UNASKED_TERMS = frozenset(load_data("subjects")["unasked_terms"])
+_SUITES = frozenset(load_data("subjects")["suites"])
+_LANGUAGES = frozenset(load_data("prompts")["terms_by_kind"]["language"])
 
 _ACTIVITY_CUE = re.compile(r"\b(?:experience|track record of) (?=[a-z]{2,}ing\b)", re.IGNORECASE)
 _EXAMPLE_CUE = re.compile(r"\b(?:such as|like|e\.?g\.?|i\.e\.|for example|one (?:or more )?of)\W*")
@@ -29,8 +34,11 @@ _PUNCTUATION = re.compile(r"[():!?–—]|\.(?!\w)| - ")
 _LIST_ITEM = re.compile(r"(?:^|,? (?:and/or|and|or) |, ?)(?P<item>.+?)(?=,| (?:and/or|and|or) |$)")
 _LIST_SEPARATOR = re.compile(r"[,/(&]|\b(?:and|or)\b")
 _DISJUNCTION = re.compile(r"\bor\b|/")
+_CONJUNCTION = re.compile(r"\band\b(?!/or)")
 _OPEN_LIST_END = re.compile(r"[\w ,-]{0,40}?\b(?:or|etc)\b")
 _PROPER_NAME = re.compile(r"(?:[A-Z][\w+#.]+ ?){1,3}")
+_COORDINATED_WORD = re.compile(r"\b(?P<word>\w+)(?: (?:and/or|and|or) |/)\w+ (?P<head>\w+)")
+_NEXT_NOUN = re.compile(r" (?!and\b|or\b|is\b)\w")
 _WORD = re.compile(r"[^\W_]+")
 _MAX_LIST_GAP_LENGTH = 45
 _MAX_PHRASE_WORD_COUNT = 9
@@ -50,9 +58,10 @@ def find_subjects(requirement: str) -> tuple[Subject, ...]:
     subjects: list[Subject] = []
     for sentence in split_sentences(requirement):
         for clause in sentence.split(";"):
-            if not _PRIVATE_TOPIC.search(clause):
+            if not _PRIVATE_TOPIC.search(clause) and not _WAIVER.search(clause):
                 text = _remove_traits_and_fields(clause)
-                subjects.extend(_group_mentions(text, _find_mentions(text)))
+                mentions = [item for item in _find_mentions(text) if _is_askable(item, text)]
+                subjects.extend(_group_mentions(text, mentions))
     return tuple(dict.fromkeys(subjects))
 
 
@@ -76,12 +85,32 @@ def _remove_traits_and_fields(clause: str) -> str:
 
 def _find_mentions(text: str) -> list[_Mention]:
     mentions = [_Mention(match.start, match.end, match.term) for match in find_skills(text)]
+    mentions.extend(_find_shortened_terms(text, mentions))
     for cue in (_CUE, _EXAMPLE_CUE, _ACTIVITY_CUE):
         for match in cue.finditer(text):
             for phrase in _find_phrases(text, match.end(), cue, mentions):
                 if _is_concrete(phrase.term) and not _overlaps(phrase, mentions):
                     mentions.append(phrase)
     return sorted(mentions)
+
+
+def _find_shortened_terms(text: str, mentions: list[_Mention]) -> list[_Mention]:
+    """In "project or program management", "project" stands for project management."""
+    shortened = []
+    for match in _COORDINATED_WORD.finditer(text):
+        word = _Mention(*match.span("word"), match["word"])
+        candidate = f"{word.term} {match['head']}"
+        terms = [
+            item.term for item in find_skills(candidate) if item.end - item.start == len(candidate)
+        ]
+        if terms and not _overlaps(word, mentions):
+            shortened.append(word._replace(term=terms[0]))
+    return shortened
+
+
+def _is_askable(mention: _Mention, text: str) -> bool:
+    is_adjective = _NEXT_NOUN.match(text, mention.end) and not _LANGUAGE_CUE.search(text)
+    return mention.term not in _UNASKED_TERMS and not (mention.term in _LANGUAGES and is_adjective)
 
 
 def _find_phrases(
@@ -121,18 +150,18 @@ def _is_concrete(phrase: str) -> bool:
     words = list_content_words(phrase)
     is_short = len(phrase.split()) <= _MAX_PHRASE_WORD_COUNT and len(phrase) <= _MAX_PHRASE_LENGTH
     # "Experience presenting to clients" is cut before "to", which leaves a verb without its object.
-    is_bare_verb = all(word.endswith("ing") and word in phrase for word in words)
-    is_specific = not _GENERIC_WORDS.issuperset(words) and not _VAGUE_WORD.search(phrase)
-    return is_short and is_specific and not is_bare_verb
+    objects = dropwhile(lambda word: word.endswith("ing") and word in phrase, words)
+    return is_short and not _GENERIC_WORDS.issuperset(objects) and not _VAGUE_WORD.search(phrase)
 
 
 def _group_mentions(text: str, mentions: list[_Mention]) -> Iterator[Subject]:
     """Yield a list of alternatives as one subject, and each item of any other list as its own."""
-    for run in _split_lists(text, mentions):
+    runs = (part for run in _split_lists(text, mentions) for part in _split_conjuncts(text, run))
+    for run in runs:
         start, end = run[0].start, run[-1].end
         lead_in = text[max(0, start - _MAX_LIST_GAP_LENGTH) : end]
         terms = tuple(dict.fromkeys(mention.term for mention in _omit_category(text, run)))
-        gaps = " ".join(text[left.end : right.start] for left, right in pairwise(run))
+        gaps = " ".join(_list_gaps(text, run))
         is_open_list = _OPEN_LIST_END.match(text, end) and " and " not in gaps
         if _DISJUNCTION.search(gaps) or _EXAMPLE_CUE.search(lead_in) or is_open_list:
             yield terms
@@ -140,10 +169,32 @@ def _group_mentions(text: str, mentions: list[_Mention]) -> Iterator[Subject]:
             yield from ((term,) for term in terms)
 
 
+def _list_gaps(text: str, run: list[_Mention]) -> list[str]:
+    return [text[left.end : right.start] for left, right in pairwise(run)]
+
+
+def _split_conjuncts(text: str, run: list[_Mention]) -> list[list[_Mention]]:
+    """Split "Excel/Google Sheets and SQL" at "and", which does not split a list of examples."""
+    gaps = _list_gaps(text, run)
+    has_or = any(" or " in gap or "/or " in gap for gap in gaps)
+    is_slash_only = not has_or and any(map(_CONJUNCTION.search, gaps))
+    parts = [[run[0]]]
+    for gap, mention in zip(gaps, run[1:], strict=True):
+        lead_in_start = max(0, run[0].start - _MAX_LIST_GAP_LENGTH)
+        is_example = _EXAMPLE_CUE.search(text, lead_in_start, mention.start - len(gap))
+        is_boundary = _CONJUNCTION.search(gap) or (is_slash_only and "," in gap)
+        if is_boundary and not is_example:
+            parts.append([])
+        parts[-1].append(mention)
+    return parts
+
+
 def _omit_category(text: str, run: list[_Mention]) -> list[_Mention]:
     """In "cloud platforms such as AWS or Azure", the examples are what to ask about."""
-    has_examples = len(run) > 1 and _EXAMPLE_CUE.search(text, run[0].end, run[1].start)
-    return run[1:] if has_examples and not get_skill_kind(run[0].term) else run
+    gap = text[run[0].end : run[1].start] if len(run) > 1 else ""
+    has_examples = "(" in gap or _EXAMPLE_CUE.search(gap)
+    is_general = not get_skill_kind(run[0].term) or run[0].term in _SUITES
+    return run[1:] if has_examples and is_general else run
 
 
 def _split_lists(text: str, mentions: list[_Mention]) -> list[list[_Mention]]:

@@ -30,7 +30,15 @@ def test_finds_location(text, expected):
     assert find_location(text) == expected
 
 
-@pytest.mark.parametrize("text", ["Buyer\nFernhill\nDenver, CO", "Fernhill\nBuyer\nDenver, CO"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Buyer\nFernhill\nDenver, CO",
+        "Fernhill\nBuyer\nDenver, CO",
+        "Buyer\nFernhill • Denver, CO • Hybrid",
+        "Buyer\nFernhill - Denver, CO",
+    ],
+)
 def test_finds_company_next_to_title(text):
     assert find_header_company(text, title="Buyer") == "Fernhill"
 

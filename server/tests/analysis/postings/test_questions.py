@@ -34,9 +34,9 @@ def test_asks_about_subject_once():
     ]
 
 
-def test_prompt_data_names_only_lexicon_terms():
+def test_question_data_names_only_lexicon_terms():
     prompts = load_data("prompts")
     grouped_terms = [term for terms in prompts["terms_by_kind"].values() for term in terms]
-    terms = [*prompts["by_term"], *prompts["phrases"], *grouped_terms]
+    terms = [*prompts["by_term"], *prompts["phrases"], *grouped_terms, *load_data("evidence")]
 
     assert [term for term in terms if not get_skill_kind(term)] == []
