@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from proofline.analysis.roles.locations import build_target_keys
+from proofline.analysis.roles.locations import build_target_keys, is_unrestricted
 from proofline.analysis.roles.ranking import rank_candidates
 from proofline.analysis.roles.reasons import build_reason
 from proofline.analysis.roles.skills import find_shown_skills
@@ -94,8 +94,9 @@ def _get_index_status(session: Session) -> tuple[int, datetime]:
 
 
 def _find_roles(session: Session, user_id: str, request: SearchRequest) -> list[Role]:
-    location_targets = build_target_keys(request.cities)
-    if request.cities and not location_targets:
+    cities = [] if is_unrestricted(request.cities) else request.cities
+    location_targets = build_target_keys(cities)
+    if cities and not location_targets:
         return []
     employer_by_skill = _load_user_skills(session, user_id)
     matches = rank_candidates(

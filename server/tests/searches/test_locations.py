@@ -43,6 +43,7 @@ def is_match(targets, text):
         ("Boise, ID", "Boise"),
         ("La Jolla", "La Jolla, CA"),
         ("Texas", "Austin, TX"),
+        ("West Coast", "Portland, OR"),
         ("Germany", "Munich"),
         ("Remote", "Remote - India"),
         ("Remote", "Chicago, IL or Remote"),

@@ -20,10 +20,11 @@ def test_search_filters_by_title_and_city(client, index_postings):
     assert search_titles(client, titles=["PM"], cities=["NYC"]) == ["Manager, Product"]
 
 
-def test_search_without_cities_covers_every_location(client, index_postings):
+@pytest.mark.parametrize("cities", [[], ["Anywhere"]])
+def test_search_without_cities_covers_every_location(client, index_postings, cities):
     index_postings(build_listed_posting(location="Lisbon"), build_listed_posting(location=""))
 
-    assert len(search_roles(client, cities=[])) == 2
+    assert len(search_roles(client, cities=cities)) == 2
 
 
 @pytest.mark.parametrize("targets", [{"titles": ["%_'\\"]}, {"cities": ["%"]}])
@@ -100,3 +101,11 @@ def test_search_before_the_first_refresh_is_unavailable(client):
 @pytest.mark.parametrize("titles", [[], [" "], ["Strategy"] * 11])
 def test_invalid_titles_are_refused(client, titles):
     assert post_search(client, titles=titles).status_code == 422
+
+
+def test_reason_omits_a_skill_that_the_posting_waives(client, index_postings):
+    save_facts(client, jobs=[build_job(facts=[build_fact("Wrote SQL reports")])])
+    description = "# Requirements\n- No prior experience with SQL is needed"
+    index_postings(build_listed_posting(description=description))
+
+    assert search_roles(client)[0]["reason"] == PLAIN_REASON

@@ -14,6 +14,7 @@ def compare(target, title):
         ("Product Manager", "Manager, Product"),
         ("product managers", "Sr. PM, Payments"),
         ("Product Manager", "Product Management Intern"),
+        ("Product Manager", "Product Manager, Developer Tools"),
         ("VP Finance", "Vice President of Finance"),
         ("M&A", "Associate, Mergers and Acquisitions"),
         ("FP&A", "Financial Planning & Analysis Manager"),
@@ -35,6 +36,7 @@ def test_spellings_of_one_title_match(target, title):
         ("PM", "Business Development Associate"),
         ("Product Manager", "Production Manager"),
         ("Product Manager", "Project Manager"),
+        ("Product Manager", "Team Lead (PM Shift)"),
         ("General Manager", "Manager, General Ledger"),
         ("Business Development", "Learning and Development Business Partner"),
         ("MBA intern", "Finance Intern"),
@@ -67,6 +69,9 @@ def test_titles_that_share_the_field_are_graded(title, expected):
         ("Strategy Internship", Level.INTERNSHIP),
         ("International Strategy Manager", Level.STANDARD),
         ("Chief of Staff", Level.STANDARD),
+        ("Chief of Staff to the COO", Level.STANDARD),
+        ("2027 Summer Analyst", Level.OTHER_STUDENT),
+        ("MBA or PhD Intern", Level.MBA_INTERNSHIP),
         ("Sr Product Manager", Level.SENIOR),
         ("PhD Intern, Economics", Level.OTHER_STUDENT),
         ("SVP, Strategy", Level.EXECUTIVE),
@@ -75,3 +80,11 @@ def test_titles_that_share_the_field_are_graded(title, expected):
 )
 def test_level_is_read_from_the_title(title, expected):
     assert parse_title(title).level is expected
+
+
+def test_specialty_that_leaves_the_field_is_adjacent():
+    assert compare("Consultant", "Beauty Consultant") is Closeness.ADJACENT_FIELD
+
+
+def test_corporate_is_not_required_of_a_related_title():
+    assert compare("Corporate Finance", "MBA Finance Intern") is Closeness.SAME_FIELD

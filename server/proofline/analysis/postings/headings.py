@@ -39,6 +39,13 @@ def is_label(text: str) -> bool:
     return _LABEL_WORDS.issuperset(_WORD.findall(text.casefold()))
 
 
+def is_inline_heading(text: str) -> bool:
+    """Judge the words before a colon, as in "Who you are: a builder"."""
+    return is_label(text) or bool(
+        _HEADING_START.match(text) and classify_heading(text) != "unknown"
+    )
+
+
 def has_heading_length(text: str) -> bool:
     return len(text.split()) <= _MAX_HEADING_WORD_COUNT and not text.endswith(".")
 

@@ -5,7 +5,12 @@ import unicodedata
 from dataclasses import dataclass
 from typing import Literal
 
-from proofline.analysis.postings.headings import has_heading_length, is_label, is_unmarked_heading
+from proofline.analysis.postings.headings import (
+    has_heading_length,
+    is_inline_heading,
+    is_label,
+    is_unmarked_heading,
+)
 
 LineKind = Literal["heading", "item", "paragraph"]
 
@@ -80,7 +85,7 @@ def _classify_row(row: str) -> list[Line]:
         text = text[bullet.end() :]
         is_heading = is_label(text) and (heading_marker or text.endswith(":"))
         return [Line("heading" if is_heading else "item", text)]
-    if (inline := _INLINE_LABEL.match(text)) and is_label(inline["label"]):
+    if (inline := _INLINE_LABEL.match(text)) and is_inline_heading(inline["label"]):
         return [Line("heading", inline["label"]), Line("paragraph", inline["rest"].lstrip("•-* "))]
     return [Line("heading" if heading_marker or is_unmarked_heading(text) else "paragraph", text)]
 

@@ -10,6 +10,7 @@ from proofline.analysis.postings.headings import SectionKind
 from proofline.analysis.postings.lines import Line
 from proofline.analysis.postings.sections import Section, split_sections
 from proofline.analysis.postings.sentences import (
+    is_about_candidate,
     is_about_employer,
     is_boilerplate,
     is_qualification,
@@ -129,10 +130,11 @@ def _read_unmarked_section(lines: list[Line]) -> Iterator[str]:
 
 def _read_lists(lines: list[Line], min_share: float) -> Iterator[str]:
     """Yield the items of each list in which at least min_share of them describe the candidate."""
+    is_under_subheading = min_share <= _MIN_SHARE_UNDER_SUBHEADING
+    min_count, is_match = (1, is_about_candidate) if is_under_subheading else (2, is_qualification)
     for kind, group in groupby(lines, key=_get_item_kind):
         texts = [line.text for line in group]
-        indexes = [index for index, text in enumerate(texts) if is_qualification(text)]
-        min_count = 1 if min_share <= _MIN_SHARE_UNDER_SUBHEADING else 2
+        indexes = [index for index, text in enumerate(texts) if is_match(text)]
         if kind is None or len(indexes) < max(min_count, min_share * len(texts)):
             continue
         if kind == "unmarked":

@@ -9,6 +9,7 @@ _QUALIFICATION_START = compile_patterns("qualifications", "qualification_starts"
 _QUALIFICATION_SIGN = compile_patterns("qualifications", "qualification_signs")
 _BOILERPLATE = compile_patterns("qualifications", "boilerplate")
 _EMPLOYER_START = compile_patterns("qualifications", "employer_starts")
+_SECOND_PERSON_START = compile_patterns("qualifications", "second_person_starts")
 
 
 def split_sentences(text: str) -> list[str]:
@@ -26,3 +27,8 @@ def is_boilerplate(text: str) -> bool:
 
 def is_about_employer(text: str) -> bool:
     return bool(_EMPLOYER_START.match(text))
+
+
+def is_about_candidate(text: str) -> bool:
+    """Accept more than `is_qualification`, for text that a heading already marks as such."""
+    return is_qualification(text) or bool(_SECOND_PERSON_START.match(text))

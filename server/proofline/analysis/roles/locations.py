@@ -6,7 +6,7 @@ what it names, so "Texas" finds Austin and "Austin" does not find the rest of Te
 
 import re
 import tomllib
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
 from functools import lru_cache
 from itertools import groupby
@@ -18,6 +18,8 @@ _DATA = tomllib.loads(read_data_file("locations.toml"))
 _REMOTE_PHRASES = frozenset(map(split_words, _DATA["remote_phrases"]))
 _FILLER_WORDS = frozenset(map(split_words, _DATA["filler_words"]))
 _CITY_STATES = frozenset(_DATA["city_states"])
+_UNRESTRICTED_TARGETS = frozenset(map(split_words, _DATA["unrestricted_targets"]))
+_TARGET_GROUPS = {split_words(name): text for name, text in _DATA["target_groups"].items()}
 _KNOWN_PHRASES = CITIES_BY_NAME.keys() | AREAS_BY_NAME.keys() | _REMOTE_PHRASES
 
 _LOCATION_SEPARATOR = re.compile(r"[;|•·/\n]| or | and | & ")
@@ -45,9 +47,14 @@ def build_posting_keys(location: Location) -> frozenset[str]:
     return frozenset(keys)
 
 
+def is_unrestricted(targets: Sequence[str]) -> bool:
+    return not targets or not _UNRESTRICTED_TARGETS.isdisjoint(map(split_words, targets))
+
+
 def build_target_keys(targets: Iterable[str]) -> dict[str, Location]:
     """Map each key that satisfies one of targets to that target's location."""
-    locations = [location for target in targets for location in parse_locations(target)]
+    texts = (_TARGET_GROUPS.get(split_words(target), target) for target in targets)
+    locations = [location for text in texts for location in parse_locations(text)]
     countries = {location.country for location in locations if location.country}
     return {
         key: location

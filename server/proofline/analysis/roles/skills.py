@@ -1,19 +1,21 @@
-from proofline.analysis.lexicon import SkillKind, find_skills
+from proofline.analysis.lexicon import SkillKind, find_skills, get_skill_kind
 from proofline.analysis.postings.coverage import Evidence
 from proofline.analysis.postings.requirements import extract_requirements
+from proofline.analysis.postings.subjects import find_subjects
 
 MBA_TERM = "MBA"
 _KINDS: tuple[SkillKind, ...] = ("tool", "method", "skill", "credential")
 
 
 def find_requested_skills(description_text: str) -> list[str]:
-    """Return the lexicon terms in a posting's requirements, the most concrete kind first."""
-    matches = [
-        match
+    """Return the lexicon terms that a posting asks for, the most concrete kind first."""
+    requested_terms = [
+        term
         for requirement in extract_requirements(description_text)
-        for match in find_skills(requirement.text)
+        for subject in find_subjects(requirement.text)
+        for term in subject
     ]
-    terms = (match.term for kind in _KINDS for match in matches if match.kind == kind)
+    terms = (term for kind in _KINDS for term in requested_terms if get_skill_kind(term) == kind)
     return list(dict.fromkeys(terms))
 
 

@@ -1,5 +1,6 @@
 """Reduce a title to terms and a level, and compare a posting's title with a target."""
 
+import re
 import tomllib
 from dataclasses import dataclass
 from enum import IntEnum
@@ -37,11 +38,13 @@ class Title:
     # The terms that a posting must have to match this title as a target.
     field_terms: frozenset[str]
     occupations: frozenset[str]
+    # Pairs of a word, and the neighbour that takes this title out of that word's field.
     distinct_fields: frozenset[Words]
     level: Level
 
 
 _DATA = tomllib.loads(read_data_file("titles.toml"))
+_PART_SEPARATOR = re.compile(r"[,(:|–—]| - ")
 _STOP_WORDS = frozenset(_DATA["stop_words"])
 
 
@@ -72,6 +75,7 @@ def _normalize_words(text: str) -> Words:
 _ROLE_WORDS = frozenset(_DATA["role_words"])
 _OCCUPATION_WORDS = frozenset(_DATA["occupation_words"])
 _DISTINCT_FIELDS = frozenset(map(_normalize_words, _DATA["distinct_fields"]))
+_DISTINCT_SPECIALTIES = frozenset(map(_normalize_words, _DATA["distinct_specialties"]))
 _FIXED_PHRASES = frozenset(map(_normalize_words, _DATA["fixed_phrases"]))
 _LEVEL_EXCEPTIONS = frozenset(map(_normalize_words, _DATA["level_exceptions"]["phrases"]))
 _LEVEL_RULES = [
@@ -88,11 +92,12 @@ def parse_title(text: str) -> Title:
     terms = frozenset(words) | {"_".join(pair) for pair in pairs & _FIXED_PHRASES}
     # A year dates a posting, and many postings for that year omit it.
     undated_terms = frozenset(term for term in terms if not term.isdecimal())
+    specialties = {pair[::-1] for pair in pairs & _DISTINCT_SPECIALTIES}
     return Title(
         terms=undated_terms,
         field_terms=(undated_terms - _ROLE_WORDS) or undated_terms,
-        occupations=terms & _OCCUPATION_WORDS,
-        distinct_fields=pairs & _DISTINCT_FIELDS,
+        occupations=_OCCUPATION_WORDS.intersection(_select_occupation_words(text) or words),
+        distinct_fields=(pairs & _DISTINCT_FIELDS) | specialties,
         level=_find_level(words),
     )
 
@@ -114,6 +119,12 @@ def compare_titles(target: Title, title: Title) -> Closeness | None:
 def select_index_term(title: Title) -> str:
     """Return the field term that is likely to be in the fewest titles: the longest."""
     return max(sorted(title.field_terms), key=len)
+
+
+def _select_occupation_words(text: str) -> Words:
+    """In "Product Manager, Developer Tools" only the first part names the job; else return ()."""
+    words = _normalize_words(_PART_SEPARATOR.split(text, maxsplit=1)[0])
+    return words if "manager" in words and not _ROLE_WORDS.issuperset(words) else ()
 
 
 def _find_level(words: Words) -> Level:

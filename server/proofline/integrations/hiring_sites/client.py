@@ -37,7 +37,7 @@ class HiringSites:
 
     def read_posting(self, url: str) -> FetchedPosting:
         """Raise a HiringSiteError whose class says why the posting could not be read."""
-        link = httpx.URL(extract_url(url))
+        link = _resolve_selected_job(httpx.URL(extract_url(url)))
         if requires_login(link):
             raise SiteBlockedError(f"host={link.host} requires a login")
         fetcher = Fetcher(self._transport, self._throttle, is_interactive=True)
@@ -93,6 +93,14 @@ class HiringSites:
                 for provider in PROVIDERS.values()
             )
             return next(filter(None, postings), None)
+
+
+def _resolve_selected_job(link: httpx.URL) -> httpx.URL:
+    """A LinkedIn list page shows a visitor other jobs than the one that the user had selected."""
+    job_id = link.params.get("currentJobId", "")
+    if f".{link.host}".endswith(".linkedin.com") and job_id.isdecimal():
+        return httpx.URL(f"https://www.linkedin.com/jobs/view/{job_id}")
+    return link
 
 
 def _fetch_page(fetcher: Fetcher, link: httpx.URL) -> SiteResponse:

@@ -2,6 +2,7 @@
 
 import html
 import json
+import re
 from collections.abc import Iterator
 from typing import Any
 
@@ -23,13 +24,16 @@ _HEADING_BY_PROPERTY = {
 _ADDRESS_PROPERTIES = ("addressLocality", "addressRegion", "addressCountry")
 # iCIMS writes this in every property that the employer left empty.
 _EMPTY_VALUE = "UNAVAILABLE"
+# Some templates wrap the JSON in a comment or a CDATA section, or end it with a semicolon.
+_JSON_PREFIX = re.compile(r"\A(?:[\s/*]|<!--|<!\[CDATA\[)*")
 _MAX_VALUE_COUNT = 10
 
 
 def read_json_ld(document: HtmlElement) -> FetchedPosting | None:
     for script in document.iterfind(".//script[@type='application/ld+json']"):
         try:
-            data = json.loads(script.text or "", strict=False)
+            source = _JSON_PREFIX.sub("", script.text or "")
+            data, _ = json.JSONDecoder(strict=False).raw_decode(source)
         except json.JSONDecodeError:
             continue
         if posting := next(_find_job_postings(data), None):

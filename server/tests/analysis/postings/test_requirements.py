@@ -29,6 +29,8 @@ def list_texts(text):
         "What we’re looking for",
         "To be successful in this role, you will have:",
         "# Your walk of life",
+        "# Who can apply",
+        "Who you are: a builder at heart.",
     ],
 )
 def test_reads_list_under_heading(heading):
@@ -55,6 +57,10 @@ def test_joins_wrapped_lines():
         "The base salary range is $120,000 - $140,000.",
         "Fernhill is an equal opportunity employer.\nFollow our blog",
         "We are growing fast and love what we do.",
+        "The good stuff:\n- Excellent coffee\n- Great colleagues",
+        "Career development:\n- Exposure to senior leaders",
+        "Fernhill is proud of its culture.\nGym",
+        "Compensation at Fernhill depends on your level of experience.",
         "Similar jobs\nExperience Designer\nMBA Intern",
     ],
 )
@@ -84,3 +90,11 @@ def test_reads_qualifications_from_prose():
     )
 
     assert list_texts(text) == ["You have 3 years of experience in pricing."]
+
+
+def test_reads_prose_under_subheadings():
+    text = (
+        "# What you will bring\n# Rigor\nYou break problems down.\n# Ownership\nYou finish things."
+    )
+
+    assert list_texts(text) == ["You break problems down.", "You finish things."]

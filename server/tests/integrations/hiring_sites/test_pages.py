@@ -54,6 +54,8 @@ POSTING_PAGES = {
     "json-ld graph": build_json_ld({"@graph": [{"@type": "WebSite"}, JOB_POSTING]}),
     "json-ld after invalid script": '<script type="application/ld+json">{</script>'
     + build_json_ld([JOB_POSTING]),
+    "json-ld in cdata": '<script type="application/ld+json">//<![CDATA[\n'
+    f"{json.dumps(JOB_POSTING)};\n//]]></script>",
     "json-ld escaped": build_json_ld({**JOB_POSTING, "description": escape(DESCRIPTION_HTML)}),
     "json-ld summary": build_json_ld({**JOB_POSTING, "description": "Join us."}) + PLAIN_PAGE,
     "microdata": f"""<div itemtype="http://schema.org/JobPosting">
@@ -153,3 +155,11 @@ def test_detects_closed_page(page):
 def test_detects_unreadable_page(page):
     with pytest.raises(PostingUnreadableError):
         read_page(page)
+
+
+def test_linkedin_list_link_reads_the_selected_job():
+    sites = create_sites({"www.linkedin.com/jobs/view/412": build_json_ld(JOB_POSTING)})
+
+    posting = sites.read_posting("https://www.linkedin.com/jobs/search/?currentJobId=412")
+
+    assert posting.title == "Pricing Manager"

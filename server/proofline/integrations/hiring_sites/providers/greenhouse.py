@@ -8,11 +8,10 @@ import httpx
 from proofline.analysis.postings.company import get_domain_label
 from proofline.integrations.hiring_sites.boards import CompanyDirectory
 from proofline.integrations.hiring_sites.fetcher import Fetcher
-from proofline.integrations.hiring_sites.html_text import convert_html_to_text
+from proofline.integrations.hiring_sites.html_text import collapse_whitespace, convert_html_to_text
 from proofline.integrations.hiring_sites.models import FetchedPosting, ListedPosting
 from proofline.integrations.hiring_sites.providers.common import (
     JsonObject,
-    join_locations,
     list_locations,
     match_link,
 )
@@ -36,7 +35,7 @@ def read_posting(
     job = fetcher.fetch_json(f"{_API}/{quote(token, safe='')}/jobs/{job_id}")
     text = convert_html_to_text(job["content"])
     company = job.get("company_name") or directory.get_company("greenhouse", token, text)
-    return FetchedPosting(job["title"], company, join_locations(_get_locations(job)), text)
+    return FetchedPosting(job["title"], company, _get_location_text(job), text)
 
 
 def list_postings(fetcher: Fetcher, board_id: str) -> list[ListedPosting]:
@@ -63,5 +62,8 @@ def _find_token(fetcher: Fetcher, link: httpx.URL, job_id: str) -> str:
 
 
 def _get_locations(job: JsonObject) -> tuple[str, ...]:
-    name = (job.get("location") or {}).get("name") or ""
-    return list_locations(re.split(r"[;|•]", name))
+    return list_locations(re.split(r"[;|•]", _get_location_text(job)))
+
+
+def _get_location_text(job: JsonObject) -> str:
+    return collapse_whitespace((job.get("location") or {}).get("name"))
