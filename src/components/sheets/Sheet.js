@@ -72,6 +72,8 @@ export function Sheet({visible, onClose, onClosed, hasUnsavedEdits = false, foot
   };
 
   const translateY = progress.interpolate({inputRange: [0, 1], outputRange: [windowHeight, 0]});
+  // A second tap on a closing sheet would repeat its action.
+  const touchStyle = !visible && styles.untouchable;
   const discardPrompt = (
     <DiscardPrompt onDiscard={onClose} onKeepEditing={() => setIsDiscardPromptVisible(false)} />
   );
@@ -94,7 +96,11 @@ export function Sheet({visible, onClose, onClosed, hasUnsavedEdits = false, foot
       <GestureHandlerRootView style={[styles.root, {paddingTop: insets.top + spacing.xl}]}>
         <UnmountListener onUnmount={handleContentUnmount} />
         <Animated.View
-          style={[StyleSheet.absoluteFill, {backgroundColor: colors.backdrop, opacity: progress}]}>
+          style={[
+            StyleSheet.absoluteFill,
+            touchStyle,
+            {backgroundColor: colors.backdrop, opacity: progress},
+          ]}>
           <Pressable
             aria-hidden
             tabIndex={-1}
@@ -102,7 +108,7 @@ export function Sheet({visible, onClose, onClosed, hasUnsavedEdits = false, foot
             style={styles.backdropButton}
           />
         </Animated.View>
-        <Animated.View style={[styles.slider, {transform: [{translateY}]}]}>
+        <Animated.View style={[styles.slider, touchStyle, {transform: [{translateY}]}]}>
           <SheetPanel
             footer={isDiscardPromptVisible ? discardPrompt : footer}
             onRequestClose={requestClose}
@@ -120,4 +126,5 @@ const styles = StyleSheet.create({
   root: {flex: 1, justifyContent: 'flex-end'},
   backdropButton: {flex: 1},
   slider: {flexShrink: 1},
+  untouchable: {pointerEvents: 'none'},
 });

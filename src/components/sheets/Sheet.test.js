@@ -1,7 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {Modal} from 'react-native';
 import {advanceTimers, renderScreen} from '../../testing/renderScreen';
+import {Button} from '../buttons/Button';
 import {Sheet} from './Sheet';
 
 async function renderOpenSheet(props) {
@@ -47,4 +48,15 @@ test('Discard closes a sheet with unsaved edits', async () => {
   await advanceTimers();
 
   expect(screen.queryByText('Edit')).toBeNull();
+});
+
+test('a closing sheet ignores taps', async () => {
+  const onPress = jest.fn();
+  await renderOpenSheet({footer: <Button label="Save" onPress={onPress} />});
+  fireEvent.press(screen.getByRole('button', {name: 'Close'}));
+
+  fireEvent.press(screen.getByRole('button', {name: 'Save'}));
+  await advanceTimers();
+
+  expect(onPress).not.toHaveBeenCalled();
 });

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -39,6 +40,8 @@ function StepButtons({changes, index, onSelect}) {
 export function ChangeSheet({draft, canEdit}) {
   const {t} = useTranslation('drafts');
   const review = useLineReview(draft);
+  // The stack can hold two review screens, which share the selected line.
+  const isFocused = useIsFocused();
   const {line, nextLine, lastDecision} = review;
   const [isEditing, setIsEditing] = useState(false);
   const form = useFormik({
@@ -47,7 +50,9 @@ export function ChangeSheet({draft, canEdit}) {
     onSubmit: async ({text}) => {
       const editedText = text.trim().replace(/\s+/g, ' ');
       const savedLine = await review.decideLine({decision: 'edited', editedText});
-      setIsEditing(!savedLine);
+      if (savedLine) {
+        setIsEditing(false);
+      }
     },
   });
   const {changes, index} = locateLine(draft, line);
@@ -59,6 +64,10 @@ export function ChangeSheet({draft, canEdit}) {
   useAnnouncement(review.isOpen ? title : null);
 
   const closeSheet = () => review.selectLine(null);
+  const resetSheet = () => {
+    setIsEditing(false);
+    review.resetReview();
+  };
   const startEditing = () => {
     form.resetForm({values: {text: getDisplayText(line)}});
     setIsEditing(true);
@@ -106,7 +115,7 @@ export function ChangeSheet({draft, canEdit}) {
 
   return (
     <Sheet
-      visible={review.isOpen}
+      visible={review.isOpen && isFocused}
       title={isEditing ? t('change.editTitle') : title}
       headerRight={
         isEditing || index < 0 ? null : (
@@ -116,10 +125,7 @@ export function ChangeSheet({draft, canEdit}) {
       footer={footer}
       hasUnsavedEdits={isEditing && form.dirty}
       onClose={closeSheet}
-      onClosed={() => {
-        setIsEditing(false);
-        review.resetReview();
-      }}>
+      onClosed={review.isOpen ? undefined : resetSheet}>
       {line && isEditing ? (
         <>
           <FindingsNotice line={line} />

@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {ApiError} from '../../api';
+import {i18n} from '../../locales';
 import {ROUTES} from '../../navigation/routes';
 import {getDraftQueryKey} from '../../queries/drafts';
 import {
@@ -8,6 +9,7 @@ import {
   buildReviewDraft,
   ORIGINAL_TEXT,
 } from '../../testing/buildReviewDraft';
+import {pressAndSettle} from '../../testing/pressAndSettle';
 import {advanceTimers, renderScreen} from '../../testing/renderScreen';
 import {DraftReviewScreen} from './DraftReviewScreen';
 
@@ -82,11 +84,18 @@ test('names the unsupported words of a flagged line', async () => {
   expect(screen.getByText(/“20%” isn't in your facts/)).toBeOnTheScreen();
 });
 
-test('sends nothing for Approve anyway until it is confirmed', async () => {
+test('sends nothing for Approve anyway before its confirmation', async () => {
   const {user, api} = await openFirstChange(buildReviewDraft([buildFlaggedLine()]));
 
   await user.press(getButton('Approve anyway'));
+
   expect(api.decideLine).not.toHaveBeenCalled();
+});
+
+test('approves a flagged line after the confirmation', async () => {
+  const {user, api} = await openFirstChange(buildReviewDraft([buildFlaggedLine()]));
+
+  await user.press(getButton('Approve anyway'));
   await user.press(getButton("Yes, it's true"));
 
   expect(api.decideLine).toHaveBeenCalledWith(
@@ -159,4 +168,59 @@ test('offers no decisions offline', async () => {
   await openFirstChange(buildReviewDraft(), {isOnline: false});
 
   expect(screen.queryByRole('button', {name: 'Approve'})).toBeNull();
+});
+
+test('an edit that fails after it was discarded does not reopen the editor', async () => {
+  let rejectSave;
+  const decideLine = () => new Promise((_resolve, reject) => (rejectSave = reject));
+  const {user} = await openFirstChange(buildReviewDraft(), {api: {decideLine}});
+  await user.press(getButton('Edit'));
+  await user.paste(screen.getByLabelText('Your wording'), 'Cut delivery time');
+  await pressAndSettle('Save');
+  await pressAndSettle('Close');
+  await pressAndSettle('Discard');
+
+  await act(async () => rejectSave(new ApiError({code: 'timeout'})));
+  await pressAndSettle('Show me');
+
+  expect(screen.queryByLabelText('Your wording')).toBeNull();
+});
+
+test('closes the change sheet while another screen covers the review', async () => {
+  const {navigation} = await openFirstChange(buildReviewDraft());
+
+  act(() => navigation.navigate(ROUTES.ApplicationDetail));
+  await advanceTimers();
+
+  expect(screen.queryByText('Change 1 of 1', {includeHiddenElements: true})).toBeNull();
+});
+
+test('opens the progress of a revision whose sheet was dismissed while it was sent', async () => {
+  let resolveRequest;
+  const requestRevision = () => new Promise(resolve => (resolveRequest = resolve));
+  const {user, navigation} = await renderReview(buildReviewDraft(), {api: {requestRevision}});
+  await pressAndSettle('Request revision');
+  await user.paste(screen.getByLabelText(i18n.t('drafts:revision.field')), 'Shorter');
+  await pressAndSettle(i18n.t('drafts:revision.submit'));
+  await pressAndSettle('Close');
+  await pressAndSettle('Discard');
+
+  await act(async () => resolveRequest({id: 'revision-1'}));
+  await advanceTimers();
+  await advanceTimers();
+
+  expect(navigation.getCurrentRoute().name).toBe(ROUTES.Drafting);
+});
+
+test('keeps the typed wording while another screen covers the review', async () => {
+  const {user, navigation} = await openFirstChange(buildReviewDraft());
+  await user.press(getButton('Edit'));
+  await user.paste(screen.getByLabelText('Your wording'), 'Cut delivery time');
+  act(() => navigation.navigate(ROUTES.ApplicationDetail));
+  await advanceTimers();
+
+  act(() => navigation.goBack());
+  await advanceTimers();
+
+  expect(screen.getByLabelText('Your wording')).toHaveDisplayValue('Cut delivery time');
 });

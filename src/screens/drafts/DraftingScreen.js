@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -48,6 +49,7 @@ export function DraftingScreen({navigation, route}) {
   const {draftId} = route.params;
   const {t} = useTranslation('drafts');
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const query = useDraftProgressQuery(draftId);
   const cancellation = useCancelDraftMutation(draftId);
   const draft = query.data;
@@ -55,10 +57,11 @@ export function DraftingScreen({navigation, route}) {
   const isReady = draft?.status === 'ready';
 
   useEffect(() => {
-    if (isReady) {
+    // `replace` acts on the top screen, which is another one after a tap on a reminder.
+    if (isReady && isFocused) {
       navigation.replace(ROUTES.DraftReview, {draftId});
     }
-  }, [draftId, isReady, navigation]);
+  }, [draftId, isFocused, isReady, navigation]);
 
   const footer = (
     <>

@@ -57,6 +57,16 @@ test('polls while the socket is silent', async () => {
   expect(navigation.getCurrentRoute().name).toBe(ROUTES.DraftReview);
 });
 
+test('a ready draft does not replace a screen that covers its progress', async () => {
+  const {api, navigation} = await renderDrafting(buildUnfinishedDraft());
+  act(() => navigation.navigate(ROUTES.ApplicationDetail));
+  api.getDraft.mockResolvedValue(buildReviewDraft());
+
+  await advanceTimers(3000);
+
+  expect(navigation.getCurrentRoute().name).toBe(ROUTES.ApplicationDetail);
+});
+
 test('says when a draft is slow', async () => {
   await renderDrafting(buildUnfinishedDraft());
 

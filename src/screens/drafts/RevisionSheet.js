@@ -36,7 +36,8 @@ export function RevisionSheet({draftId, visible, onClose}) {
       visible={visible}
       title={t('revision.title')}
       hasUnsavedEdits={form.dirty}
-      onClose={onClose}
+      // A sheet that closed before the response could not open the revision's progress.
+      onClose={() => !revision.isPending && onClose()}
       onClosed={handleClosed}
       footer={
         <>
