@@ -28,3 +28,10 @@ test('forms plurals without Intl.PluralRules, which Hermes lacks', () => {
 
   expect(labels).toEqual(['1 credit', '2 credits']);
 });
+
+test.each(['{{value}}', '$t(cancel)', '$& <b>', '__proto__'])(
+  'keeps the user text %s literal',
+  label => {
+    expect(i18n.t('fieldValue', {label, value: 'May'})).toBe(`${label}, May`);
+  },
+);

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {WebView} from 'react-native-webview';
 
 const DOCUMENT_PROPS = {
@@ -18,12 +19,19 @@ const WEB_PAGE_PROPS = {
 };
 
 export function DeviceWebView({source, onLoadEnd, onError, style}) {
+  // The system can end the content process in the background, which leaves the view blank.
+  const [restartCount, setRestartCount] = useState(0);
+  const restartView = () => setRestartCount(restartCount + 1);
+
   return (
     <WebView
+      key={restartCount}
       {...(source.html ? DOCUMENT_PROPS : WEB_PAGE_PROPS)}
       source={source}
       onLoadEnd={onLoadEnd}
       onError={onError}
+      onContentProcessDidTerminate={restartView}
+      onRenderProcessGone={restartView}
       style={style}
     />
   );

@@ -1,4 +1,4 @@
-import {render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 
 import {DeviceWebView} from './DeviceWebView';
 
@@ -15,3 +15,15 @@ test("keeps no cookies from a posting's site", () => {
 
   expect(screen.root.props.incognito).toBe(true);
 });
+
+test.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+  'replaces the view after %s',
+  eventName => {
+    render(<DeviceWebView source={{html: '<p>Resume</p>'}} />);
+    const firstView = screen.root;
+
+    fireEvent(firstView, eventName);
+
+    expect(screen.root === firstView).toBe(false);
+  },
+);

@@ -75,6 +75,7 @@ async function schedule({id, title, body, timestamp, applicationId}) {
 export function createReminderService() {
   const listeners = new Set();
   let undeliveredApplicationId = null;
+  let hasReadInitialNotification = false;
 
   async function handleEvent({type, detail}) {
     const applicationId = detail.notification?.data?.applicationId;
@@ -97,7 +98,9 @@ export function createReminderService() {
     cancelAll: () => notifee.cancelAllNotifications(),
 
     async getInitialApplicationId() {
-      const initial = await notifee.getInitialNotification();
+      // Android returns the launch notification on every call, also after a change of account.
+      const initial = hasReadInitialNotification ? null : await notifee.getInitialNotification();
+      hasReadInitialNotification = true;
       const applicationId = undeliveredApplicationId ?? initial?.notification.data?.applicationId;
       undeliveredApplicationId = null;
       return applicationId ?? null;

@@ -82,3 +82,14 @@ test('keeps a press that arrives before any subscriber, and returns it once', as
   expect(await reminders.getInitialApplicationId()).toBe('a1');
   expect(await reminders.getInitialApplicationId()).toBeNull();
 });
+
+test('reports the notification that launched the app only once', async () => {
+  notifee.getInitialNotification.mockResolvedValue(pressEvent.detail);
+
+  const applicationIds = [
+    await reminders.getInitialApplicationId(),
+    await reminders.getInitialApplicationId(),
+  ];
+
+  expect(applicationIds).toEqual(['a1', null]);
+});
