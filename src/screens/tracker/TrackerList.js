@@ -1,5 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Button, EmptyState, TextField, UnderlineTabs} from '../../components';
@@ -33,6 +33,8 @@ export function TrackerList({applications, refreshControl}) {
   const listRef = useRef(null);
   const [filter, setFilter] = useState('all');
   const [searchText, setSearchText] = useState('');
+  // A keystroke shows at once, without waiting for the matching cards to render.
+  const deferredSearchText = useDeferredValue(searchText);
   useScrollToTop(listRef);
 
   const sortedApplications = useMemo(
@@ -40,8 +42,8 @@ export function TrackerList({applications, refreshControl}) {
     [applications, today],
   );
   const visibleApplications = useMemo(
-    () => filterApplications(sortedApplications, {filter, searchText, today}),
-    [sortedApplications, filter, searchText, today],
+    () => filterApplications(sortedApplications, {filter, searchText: deferredSearchText, today}),
+    [sortedApplications, filter, deferredSearchText, today],
   );
   const renderApplication = useCallback(
     ({item}) => (
@@ -97,7 +99,7 @@ export function TrackerList({applications, refreshControl}) {
       windowSize={7}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <NoMatches filter={filter} searchText={searchText.trim()} onShowAll={showAll} />
+        <NoMatches filter={filter} searchText={deferredSearchText.trim()} onShowAll={showAll} />
       }
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"

@@ -36,6 +36,16 @@ export function sortApplications(applications, today) {
 const normalizeText = text =>
   text.normalize('NFD').replace(COMBINING_MARKS, '').replace(/['’]/g, '').toLowerCase();
 
+// Hermes on Android calls into Java for each `normalize`, too slow to repeat on every keystroke.
+const searchableTexts = new WeakMap();
+
+function getSearchableText(application) {
+  if (!searchableTexts.has(application)) {
+    searchableTexts.set(application, normalizeText(`${application.company} ${application.title}`));
+  }
+  return searchableTexts.get(application);
+}
+
 /** `filter` is "all", "due" or a stage. Every word of `searchText` must occur. */
 export function filterApplications(applications, {filter, searchText = '', today}) {
   const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
@@ -43,8 +53,8 @@ export function filterApplications(applications, {filter, searchText = '', today
     filter === 'due'
       ? isFollowUpDue(application, today)
       : ['all', application.stage].includes(filter);
-  const matchesSearch = ({company, title}) =>
-    words.every(word => normalizeText(`${company} ${title}`).includes(word));
+  const matchesSearch = application =>
+    words.every(word => getSearchableText(application).includes(word));
   return applications.filter(
     application => matchesFilter(application) && matchesSearch(application),
   );
