@@ -22,6 +22,11 @@ seeded = settings(derandomize=True, database=None, deadline=None, max_examples=3
         ("jo [at] example [dot] org | Chicago", "[EMAIL_1] | Chicago"),
         ("TX 78705 (512) 555-0111 x22, GMAT 740", "TX 78705 [PHONE_1], GMAT 740"),
         ("+44 20 7946 0321 2019-2021", "[PHONE_1] 2019-2021"),
+        ("+1 312 555\n0187 | Evanston", "[PHONE_1] | Evanston"),
+        ("3 1 2 5 5 5 0 1 8 7 | Evanston", "[PHONE_1] | Evanston"),
+        ("example-jo.sh/cv, built on node.js/express", "[URL_1], built on node.js/express"),
+        ("linkedin . com/in/example-jo | Austin", "[URL_1] | Austin"),
+        ("Jo At Example Dot Com, Red Dot Design award", "[EMAIL_1], Red Dot Design award"),
         ("See example-jo.dev/work, or (www.example.org).", "See [URL_1], or ([URL_2])."),
     ],
 )

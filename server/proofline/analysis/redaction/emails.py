@@ -4,11 +4,13 @@ from collections.abc import Iterator
 from proofline.analysis.redaction.vocabulary import (
     BRACKETED_DOT,
     DOMAIN_LABEL,
+    IP_ADDRESS,
     TOP_LEVEL_DOMAIN,
     UNSPACED_SCRIPTS,
     WORD_CHARACTER,
     build_alternation,
     get_words,
+    is_title_case_name,
 )
 
 _SPELLED_DOT = rf"(?:{BRACKETED_DOT}| dot | \. )"
@@ -30,7 +32,7 @@ _MAIL_PROVIDER = rf"{build_alternation('mail_providers')}\b"
 
 _EXPLICIT_EMAIL = re.compile(
     rf"{_LOCAL_PART}(?:\n?@\n?|%40|&#64;|{_BRACKETED_AT})"
-    rf"(?:{_ANY_DOMAIN}|{_WRAPPED_DOMAIN}|{_UNSPACED_DOMAIN}|{_MAIL_PROVIDER})",
+    rf"(?:{_ANY_DOMAIN}|{_WRAPPED_DOMAIN}|{_UNSPACED_DOMAIN}|{_MAIL_PROVIDER}|\[?{IP_ADDRESS}\]?)",
     re.IGNORECASE,
 )
 # The lookahead lets matches overlap: in "me at jo at example.com" the second "at" is the sign.
@@ -67,6 +69,8 @@ def _is_spaced_email(match: re.Match[str]) -> bool:
     """Tell "jo at example dot com" from "Analyst at Booking.com" and "hosted at example.com"."""
     local_part, domain = match["local"].lower(), match["domain"].lower()
     if local_part in _PROSE_WORDS or domain.split()[0] in _PROSE_WORDS:
+        return False
+    if is_title_case_name(match["domain"]):
         return False
     if re.search(_SPELLED_DOT, domain) or re.match(_MAIL_PROVIDER, domain):
         return True

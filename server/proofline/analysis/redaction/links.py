@@ -4,11 +4,13 @@ from collections.abc import Iterator
 from proofline.analysis.redaction.vocabulary import (
     BRACKETED_DOT,
     DOMAIN_LABEL,
+    IP_ADDRESS,
     TOP_LEVEL_DOMAIN,
     UNSPACED_SCRIPTS,
     WORD_CHARACTER,
     build_alternation,
     get_words,
+    is_title_case_name,
 )
 
 _PATH_CHARACTER = r"[^\s<>\"|()\[\]{}•·“”—、。,;]"
@@ -32,6 +34,12 @@ _SPELLED_LINK = re.compile(
     rf"(?:(?:/| slash ){_PATH}+)*",
     re.IGNORECASE,
 )
+# A port or a lower-case path makes a link of any host, unless it is a file or a library.
+_UNLISTED_HOST_LINK = re.compile(
+    rf"{_HOST_START}(?:(?:{DOMAIN_LABEL}\.){{1,6}}(?!{build_alternation('file_extensions')}/)"
+    rf"(?<=[\w-]{{3}}\.)[a-z]{{2,20}}/[a-z~@]|{IP_ADDRESS}(?::\d|/[a-z])){_PATH}*"
+)
+_SPACED_PROFILE_LINK = re.compile(rf"\b(?:linkedin|github) ?\. ?com ?/ ?{_PATH}+", re.IGNORECASE)
 _PROFILE_PATH = re.compile(r"(?:\blinkedin(?:/in)?|\bgithub|(?<![\w/])/?in)/\w+-[\w-]+", re.I)
 _LINK_CUE = re.compile(rf"\b{build_alternation('link_cues')}\b", re.IGNORECASE)
 _COMPANY_CUE = re.compile(rf"(?:\b{build_alternation('company_cues')},?|@) $", re.IGNORECASE)
@@ -47,12 +55,14 @@ _PROSE_WORDS = get_words("prose_words")
 def find_link_spans(text: str) -> Iterator[tuple[int, int]]:
     matches = [
         *_EXPLICIT_LINK.finditer(text),
+        *_UNLISTED_HOST_LINK.finditer(text),
+        *_SPACED_PROFILE_LINK.finditer(text),
         *_PROFILE_PATH.finditer(text),
         *(match for match in _BARE_LINK.finditer(text) if _is_bare_link(match)),
         *(
             match
             for match in _SPELLED_LINK.finditer(text)
-            if match["name"].lower() not in _PROSE_WORDS
+            if match["name"].lower() not in _PROSE_WORDS and not is_title_case_name(match[0])
         ),
     ]
     for match in matches:

@@ -13,9 +13,11 @@ _EXTENSION = r"(?:[ ,;]{0,2}\(?(?:extension|extn|ext|ramal|poste|x|#)[.:=]? ?\d{
 _FOLLOWING_DATE = rf" (?:- )?(?:{_YEAR} ?- ?(?:{_YEAR}|present)|\d\d?/{_YEAR})(?!\d)"
 _NEXT_DIGIT = rf"(?:(?!{_FOLLOWING_DATE})(?:\)?{_SEPARATOR}?\(?)\d)"
 
+# PDF text wraps a number between its groups. A year on the next line starts something else.
+_GROUP_BREAK = rf"(?:{_SEPARATOR}|-\n| ?\n(?!{_YEAR}))"
 _NORTH_AMERICAN = (
     rf"(?:\+? ?(?:00)?1{_SEPARATOR}?)?"
-    rf"(?:\( ?\d{{3}} ?\){_SEPARATOR}?|[2-9]\d\d{_SEPARATOR}?)\d{{3}}(?:{_SEPARATOR}|-\n)?\d{{4}}"
+    rf"(?:\( ?\d{{3}} ?\)|[2-9]\d\d){_GROUP_BREAK}?\d{{3}}{_GROUP_BREAK}?\d{{4}}"
 )
 _INTERNATIONAL = rf"\(?(?:\+ ?\(?|00 ?)[1-9]{_NEXT_DIGIT}{{7,14}}"
 _TRUNK_PREFIXED = rf"(?<!\d-)(?!\d{{5}}-\d{{4}}(?![ -]?\d))\(?0(?![.,]){_NEXT_DIGIT}{{8,13}}"
@@ -25,6 +27,7 @@ _GROUPED_BY_THREE = r"(?<!\d )[679]\d\d(?:[ .-]\d{3}){2}(?![ .-]\d)|[6-9]\d\d(?:
 _CHINESE = rf"(?:86[ -])?1\d\d[ .-](?!{_YEAR}.{_YEAR})\d{{4}}[ .-]\d{{4}}"
 _BRAZILIAN = rf"(?:55 )?\d\d[ -](?!{_YEAR}.{_YEAR})(?:9 ?)?\d{{4}}[ -]\d{{4}}"
 _UNSEPARATED = r"\d{10,13}"
+_LETTER_SPACED = r"(?:\+ ?)?\d(?:(?: | ?- ?)\d(?!\d)){9,14}"
 # Amounts are grouped by three and dates start with a year, so this first group is neither.
 _LONG_FIRST_GROUP = (
     rf"(?<![\w-])(?!{_YEAR}|\d+00\b)"
@@ -46,6 +49,7 @@ _SHAPES = (
     _BRAZILIAN,
     _GROUPED_BY_THREE,
     _UNSEPARATED,
+    _LETTER_SPACED,
     _LONG_FIRST_GROUP,
     _TWO_GROUPS_OF_FOUR,
     _LOCAL,

@@ -1,5 +1,6 @@
 from collections.abc import Iterable, Sequence
 
+from proofline.analysis.tracing.checks.additions import check_additions
 from proofline.analysis.tracing.checks.attribution import check_attribution
 from proofline.analysis.tracing.checks.bounds import check_bounds
 from proofline.analysis.tracing.checks.dates import check_dates
@@ -11,6 +12,7 @@ from proofline.analysis.tracing.checks.measures import check_measures
 from proofline.analysis.tracing.checks.motivation import check_motivation
 from proofline.analysis.tracing.checks.negation import check_negation
 from proofline.analysis.tracing.checks.outcomes import check_outcomes
+from proofline.analysis.tracing.checks.periods import check_periods
 from proofline.analysis.tracing.checks.proficiency import check_proficiency
 from proofline.analysis.tracing.checks.quantities import check_quantities
 from proofline.analysis.tracing.checks.scope import check_scope
@@ -28,6 +30,7 @@ MAX_QUANTITY_COUNT = 40
 # Of two findings on the same words, the earlier check gives the more specific reason.
 _CHECKS = (
     check_quantities,
+    check_periods,
     check_measures,
     check_bounds,
     check_hedges,
@@ -45,6 +48,7 @@ _CHECKS = (
     check_motivation,
     check_outcomes,
     check_statements,
+    check_additions,
 )
 
 

@@ -32,6 +32,24 @@ def find_claim_indexes(
     return claim_indexes
 
 
+def find_company_references(line: Passage, posting: PostingContext) -> set[int]:
+    """Return the tokens that name the posting's company, except as the candidate's workplace."""
+    company = parse_passage(posting.company)
+    name_stems = company.get_stems(company.get_content(range(len(company.tokens))))
+    references: set[int] = set()
+    is_about_candidate = False
+    for index, token in enumerate(line.tokens):
+        if line.opens_sentence(index):
+            is_about_candidate = _opens_with_employer(line, index)
+        if line.is_listed(index, "first_person"):
+            is_about_candidate = True
+        elif line.is_listed(index, "company_context"):
+            is_about_candidate = False
+        elif token.stem in name_stems and not is_about_candidate:
+            references.add(index)
+    return references
+
+
 def _describes_role(line: Passage, index: int) -> bool:
     """Match "Pricing sits at the center of this role", whose clause has no past and no "I"."""
     clause = line.get_clause(index)
@@ -65,6 +83,9 @@ def _find_phrase_cues(line: Passage, evidence: Passage) -> dict[int, bool]:
         is_fact_word = line.is_content(cue.start) and line.tokens[cue.start].stem in evidence.stems
         if cue.end - cue.start > 1 or not (is_fact_word or _is_reported_in_past(line, cue.start)):
             cues.update(dict.fromkeys(range(cue.start, cue.end), False))
+    # In "The role involves bringing ideas to the board", the candidate brings nothing.
+    if not line.get_mentions("first_person") and line.is_listed(0, "role_reference"):
+        cues = {start: is_claim for start, is_claim in cues.items() if not is_claim}
     # In "bring my skills to your team", only what is brought is a claim.
     for cue in line.get_mentions("claim_cue"):
         if line.get_word(cue.start) in ("bring", "bringing"):
@@ -76,12 +97,13 @@ def _find_phrase_cues(line: Passage, evidence: Passage) -> dict[int, bool]:
 
 
 def _find_posting_cues(line: Passage, posting: PostingContext) -> dict[int, bool]:
-    cues = {
-        indexes.start - 1: False
-        for indexes in line.find_phrase(posting.title)
-        if line.get_word(indexes.start - 1) in ("the", "your", "this")
-        and line.get_word(indexes.start - 2) not in ("as", "was")
-    }
+    cues: dict[int, bool] = {}
+    for indexes in line.find_phrase(posting.title):
+        article, cue = line.get_word(indexes.start - 1), line.get_word(indexes.start - 2)
+        if article in ("the", "your", "this") and cue not in ("as", "was"):
+            cues[indexes.start - 1] = False
+        elif cue == "as" and _is_future_title(line, indexes):
+            cues[indexes.start - 2] = False
     company = parse_passage(posting.company)
     short_name = company.get_stems(company.get_content(range(len(company.tokens)), 1))
     for index, token in enumerate(line.tokens):
@@ -94,6 +116,18 @@ def _find_posting_cues(line: Passage, posting: PostingContext) -> dict[int, bool
             # "As a Consultant at Acme, I would" is about the role.
             cues.update(dict.fromkeys(line.get_clause(index), False))
     return cues
+
+
+def _is_future_title(line: Passage, title: range) -> bool:
+    """Match "As a Summer Associate, I would" and "I hope to join as a Summer Associate"."""
+    clause = line.get_clause(title.start)
+    preceding_indexes = range(clause.start, title.start)
+    is_wished_for = any(line.is_listed(i, "prospect_cue") for i in preceding_indexes) and not any(
+        line.is_listed(i, "past_reference") for i in preceding_indexes
+    )
+    return is_wished_for or (
+        clause.stop == title.stop and _is_followed_by_prospect(line, title.start)
+    )
 
 
 def _introduces_prospect(line: Passage, start: int, end: int) -> bool:

@@ -1,6 +1,6 @@
 """What a quantity measures, judged by the words around it."""
 
-from dataclasses import dataclass
+from functools import cached_property
 
 from proofline.analysis.tracing.passage import Passage
 from proofline.analysis.tracing.quantity_parser import Quantity
@@ -15,18 +15,29 @@ _PERIOD_DISTANCE = 4
 _POSITION_WORDS = ("from", "to", "by")
 
 
-@dataclass(frozen=True)
 class Measurement:
     """A quantity in its passage. nouns are the tokens that it counts, as in "12 new analysts"."""
 
-    quantity: Quantity
-    indexes: range
-    text: str
-    nouns: list[int]
-    weight_by_stem: dict[str, float]
-    position: str | None
-    period: Group | None
-    is_sequence_number: bool
+    def __init__(self, passage: Passage, quantity: Quantity) -> None:
+        self._passage = passage
+        self.quantity = quantity
+        self.indexes = passage.get_indexes(quantity.start, quantity.end)
+        self.text = passage.original_text[quantity.start : quantity.end]
+        self.position = _get_position(passage, self.indexes.start)
+        self.is_sequence_number = passage.is_listed(self.indexes.start - 1, "sequence_cue")
+
+    @cached_property
+    def nouns(self) -> list[int]:
+        return _find_nouns(self._passage, self.indexes)
+
+    @cached_property
+    def period(self) -> Group | None:
+        return _find_period(self._passage, self.indexes)
+
+    @cached_property
+    def weight_by_stem(self) -> dict[str, float]:
+        noun_weights = dict.fromkeys(self._passage.get_stems(self.nouns), _NOUN_WEIGHT)
+        return _weigh_neighbors(self._passage, self.indexes) | noun_weights
 
     def is_stated_by(self, other: "Measurement") -> bool:
         # "First-year" states "year 1", but not "1 student".
@@ -43,25 +54,7 @@ class Measurement:
 
 
 def list_measurements(passage: Passage) -> list[Measurement]:
-    measurements = []
-    for quantity in passage.quantities:
-        indexes = passage.get_indexes(quantity.start, quantity.end)
-        nouns = _find_nouns(passage, indexes)
-        weight_by_stem = _weigh_neighbors(passage, indexes)
-        weight_by_stem.update({passage.tokens[index].stem: _NOUN_WEIGHT for index in nouns})
-        measurements.append(
-            Measurement(
-                quantity=quantity,
-                indexes=indexes,
-                text=passage.original_text[quantity.start : quantity.end],
-                nouns=nouns,
-                weight_by_stem=weight_by_stem,
-                position=_get_position(passage, indexes.start),
-                period=_find_period(passage, indexes),
-                is_sequence_number=passage.is_listed(indexes.start - 1, "sequence_cue"),
-            )
-        )
-    return measurements
+    return [Measurement(passage, quantity) for quantity in passage.quantities]
 
 
 def _find_nouns(passage: Passage, indexes: range) -> list[int]:
@@ -101,8 +94,8 @@ def _weigh_neighbors(passage: Passage, indexes: range) -> dict[str, float]:
 def _get_position(passage: Passage, start: int) -> str | None:
     """Return whether the quantity is where a change began, where it ended, or its size."""
     word = passage.get_word(start - 1)
-    is_bound = word == "to" and passage.get_word(start - 2) in ("up", "close")
-    return word if word in _POSITION_WORDS and not is_bound else None
+    is_other_sense = passage.is_listed(start - 1, "not_position")
+    return word if word in _POSITION_WORDS and not is_other_sense else None
 
 
 def _find_period(passage: Passage, indexes: range) -> Group | None:

@@ -79,6 +79,8 @@ _DOTTED_THOUSANDS = re.compile(r"[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?")
 _RANGE_SEPARATOR = re.compile(r" ?[-–] ?| to | and ")
 # These are more often grammar than a count: "one of", "first-year", "a second site", "double".
 _AMBIGUOUS_WORDS = ("one", "zero", "first", "second", "third", "double")
+# "Downloaded 30,000 times" is a count.
+_MAX_MULTIPLE = 100
 _TIME_UNITS = frozenset({"second", "month"})
 
 
@@ -167,6 +169,8 @@ def _build_quantity(match: re.Match[str]) -> Quantity:
     )
     number = _parse_digits(match["digits"]) if match["digits"] else _parse_words(match["spelled"])
     units, factor = _get_units(match)
+    if match["unit"] == "times" and number * magnitude > _MAX_MULTIPLE:
+        units = frozenset()
     bound = _get_bound(match)
     return Quantity(
         start, end, number * magnitude, magnitude, units, factor, bound, None, is_ambiguous

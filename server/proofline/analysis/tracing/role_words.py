@@ -17,7 +17,14 @@ def get_roles(passage: Passage, *list_names: str) -> list[Mention]:
         for mention in passage.get_mentions(*list_names)
         if not passage.is_listed(mention.start, "not_role")
         and not (mention.source in STRONG_ROLES and is_softened(passage, mention.start))
+        and not _is_company_suffix(passage, mention)
     ]
+
+
+def _is_company_suffix(passage: Passage, mention: Mention) -> bool:
+    """Tell "Maddox & Co." from "and co-wrote"."""
+    is_prefix = mention.end < len(passage.tokens) and passage.get_gap(mention.end) == "-"
+    return passage.tokens[mention.start].text == "Co" and mention.start > 0 and not is_prefix
 
 
 def is_softened(passage: Passage, index: int) -> bool:

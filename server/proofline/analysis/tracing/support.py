@@ -1,6 +1,7 @@
 """Decides which words of a line the evidence accounts for."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
+from itertools import pairwise
 
 from proofline.analysis.tracing.passage import Passage
 from proofline.analysis.tracing.vocabulary import get_abbreviation_stems
@@ -16,34 +17,35 @@ def find_stated_indexes(line: Passage, source: Passage) -> set[int]:
     for group in source.groups:
         if group.table == "abbreviations":
             stems |= get_abbreviation_stems(group.row)
-    stems.update(_join_words(source, index) for index in range(len(source.tokens)))
+    stems.update(_join_words(source))
 
-    stated = {index for index, token in enumerate(line.tokens) if token.stem in stems}
-    for index in range(len(line.tokens)):
-        if _join_words(line, index) in source.stems:
+    stated = {index for stem in stems & line.stems for index in line.indexes_by_stem[stem]}
+    for index, stem in enumerate(_join_words(line)):
+        if stem in source.stems:
             stated.update((index, index + 1))
 
-    if line_acronyms := _find_acronyms(line):
-        source_initials = {initials for initials, _ in _list_initials(source)}
-        stated.update(
-            index for index, letters in line_acronyms.items() if letters in source_initials
-        )
-    if source_acronyms := set(_find_acronyms(source).values()):
-        for initials, indexes in _list_initials(line):
-            if initials in source_acronyms:
-                stated.update(indexes)
+    for index, letters in _find_acronyms(line).items():
+        if index not in stated and any(_find_expansions(source, letters)):
+            stated.add(index)
+    for letters in set(_find_acronyms(source).values()):
+        stated.update(*_find_expansions(line, letters))
     return stated
 
 
-def find_paraphrased_indexes(line: Passage, source: Passage) -> set[int]:
-    """Return the tokens of line for which source has a synonym, a cognate or a special case."""
+def find_paraphrased_indexes(line: Passage, source: Passage, indexes: set[int]) -> set[int]:
+    """Return those of line's indexes for which source has a synonym, cognate or special case."""
     stems = source.get_stems(source.get_content(range(len(source.tokens))))
     prefixes = {stem[:_SHARED_PREFIX_LENGTH] for stem in stems}
     roots = {stem[:_MIN_ROOT_LENGTH] for stem in stems}
     unprefixed_stems = set(map(_remove_prefix, stems))
+    supporting_groups = {
+        group if group.table == "synonyms" else group.get_other_side()
+        for group in source.groups
+        if group.table == "synonyms" or (group.table == "implications" and group.side == 1)
+    }
     paraphrased: set[int] = set()
-    for index, token in enumerate(line.tokens):
-        stem = token.stem
+    for index in indexes:
+        stem = line.tokens[index].stem
         is_cognate = _remove_prefix(stem) in unprefixed_stems or (
             len(stem) >= _MIN_ROOT_LENGTH
             and (
@@ -52,47 +54,68 @@ def find_paraphrased_indexes(line: Passage, source: Passage) -> set[int]:
                 or stem[:_MIN_ROOT_LENGTH] in stems
             )
         )
-        if is_cognate:
+        if is_cognate or not supporting_groups.isdisjoint(line.sources[index]):
             paraphrased.add(index)
-
-    general_terms = {group.get_other_side() for group in source.groups if group.side == 1}
-    for mention in line.get_mentions("synonyms"):
-        if mention.source in source.groups:
-            paraphrased.update(range(mention.start, mention.end))
-    for mention in line.get_mentions("implications"):
-        if mention.source in general_terms:
-            paraphrased.update(range(mention.start, mention.end))
     return paraphrased
+
+
+def find_label_indexes(
+    line: Passage, keywords: Sequence[str], *, stated: set[int], paraphrased: set[int]
+) -> set[int]:
+    """Return the tokens of each posting keyword that sums up a fact rather than adding to it.
+
+    Either the facts support its specific words, or it is the line's subject and they paraphrase
+    its head noun, as in "Improved staff retention by cutting turnover".
+    """
+    label_indexes: set[int] = set()
+    for keyword in keywords:
+        for indexes in line.find_phrase(keyword):
+            content = line.get_content(indexes)
+            specific = {i for i in content if not line.is_listed(i, "generic_skill_word")}
+            is_first_object = line.get_content(range(indexes.start)) == [0]
+            is_subject = line.get_word(indexes.start - 1) == "my" or (
+                is_first_object and line.tokens[0].is_verb_form
+            )
+            if (specific and specific <= stated | paraphrased) or (
+                is_subject and indexes[-1] in paraphrased
+            ):
+                label_indexes.update(indexes)
+    return label_indexes
 
 
 def _remove_prefix(stem: str) -> str:
     return stem[2:] if stem.startswith(("re", "co")) and len(stem) > _MIN_ROOT_LENGTH else stem
 
 
-def _join_words(passage: Passage, index: int) -> str:
-    """Return the stem that "on-site" or "fund raising" would have as one word."""
-    if index + 1 == len(passage.tokens):
-        return "-"
-    return passage.tokens[index].word + passage.tokens[index + 1].stem
+def _join_words(passage: Passage) -> list[str]:
+    """Return the stem that each pair, such as "on-site" or "fund raising", has as one word."""
+    return [first.word + second.stem for first, second in pairwise(passage.tokens)]
 
 
 def _find_acronyms(passage: Passage) -> dict[int, str]:
     return {
         index: token.word.replace("&", "")
         for index, token in enumerate(passage.tokens)
-        if len(token.word) <= _MAX_ACRONYM_LENGTH and sum(map(str.isupper, token.text)) >= 2
+        if token.is_capitalized
+        and len(token.word) <= _MAX_ACRONYM_LENGTH
+        and sum(map(str.isupper, token.text)) >= 2
     }
 
 
-def _list_initials(passage: Passage) -> Iterator[tuple[str, range]]:
-    """Yield the initials of each run of words, with and without its function words."""
-    for clause in passage.clauses:
-        for start in passage.get_content(clause):
-            initials = content_initials = passage.tokens[start].word[:1]
-            for index in range(start + 1, min(start + _MAX_ACRONYM_LENGTH + 1, clause.stop)):
-                letter = passage.tokens[index].word[:1]
-                initials += letter
-                if passage.is_content(index):
-                    content_initials += letter
-                    yield initials, range(start, index + 1)
-                    yield content_initials, range(start, index + 1)
+def _find_expansions(passage: Passage, letters: str) -> Iterator[range]:
+    """Yield each run of words whose initials, with or without function words, are letters."""
+    for start, token in enumerate(passage.tokens):
+        if token.word[:1] != letters[:1] or start + 1 == len(passage.tokens):
+            continue
+        # A function word starts a name only in a compound, as in "on-time delivery".
+        if not passage.is_content(start) and passage.get_gap(start + 1) != "-":
+            continue
+        initials = content_initials = letters[:1]
+        stop = min(start + _MAX_ACRONYM_LENGTH + 1, passage.get_clause(start).stop)
+        for index in range(start + 1, stop):
+            letter = passage.tokens[index].word[:1]
+            initials += letter
+            if passage.is_content(index):
+                content_initials += letter
+                if letters in (initials, content_initials):
+                    yield range(start, index + 1)

@@ -31,41 +31,44 @@ _CHARACTER_FOLDING = str.maketrans(
 
 
 class Token(NamedTuple):
+    """A word without its position, so that one cached instance serves every occurrence."""
+
     text: str
     word: str
     stem: str
-    start: int
-    end: int
-
-    @property
-    def is_slot(self) -> bool:
-        return self.text.startswith("[")
-
-    @property
-    def is_capitalized(self) -> bool:
-        return not self.text.islower() and any(map(str.isupper, self.text))
-
-    @property
-    def is_past_form(self) -> bool:
-        return self.word in _BASE_FORMS or (len(self.word) > 3 and self.word.endswith("ed"))
-
-    @property
-    def is_verb_form(self) -> bool:
-        return self.is_past_form or (len(self.word) > 5 and self.word.endswith("ing"))
+    is_slot: bool
+    is_capitalized: bool
+    is_past_form: bool
+    is_verb_form: bool
 
 
 def fold_characters(text: str) -> str:
-    return text.translate(_CHARACTER_FOLDING)
+    return text if text.isascii() else text.translate(_CHARACTER_FOLDING)
+
+
+def find_token_spans(text: str) -> list[tuple[int, int]]:
+    return [match.span() for match in _TOKEN.finditer(text)]
 
 
 def tokenize(text: str) -> list[Token]:
-    return [
-        Token(match[0], *_normalize_word(match[0]), *match.span())
-        for match in _TOKEN.finditer(text)
-    ]
+    return list(map(parse_token, _TOKEN.findall(text)))
 
 
 @lru_cache(maxsize=50_000)
+def parse_token(text: str) -> Token:
+    word, stem = _normalize_word(text)
+    is_past_form = word in _BASE_FORMS or (len(word) > 3 and word.endswith("ed"))
+    return Token(
+        text,
+        word,
+        stem,
+        is_slot=text.startswith("["),
+        is_capitalized=any(map(str.isupper, text)),
+        is_past_form=is_past_form,
+        is_verb_form=is_past_form or (len(word) > 5 and word.endswith("ing")),
+    )
+
+
 def _normalize_word(text: str) -> tuple[str, str]:
     """Return the lower-case American spelling of text, without accents, and its stem."""
     if text in ("US", "U.S", "U.S."):

@@ -1,12 +1,13 @@
 """Finds the phrases of the data files in tokenized text."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
-from functools import cache
+from collections.abc import Iterator
+from functools import cache, lru_cache
+from itertools import pairwise
 from typing import NamedTuple
 
 from proofline.analysis.tracing.data_files import read_data_file, read_table, split_phrases
-from proofline.analysis.tracing.tokens import Token, tokenize
+from proofline.analysis.tracing.tokens import tokenize
 
 _INFLECTED_TABLES = ("abbreviations", "synonyms", "implications", "opposites", "inverse_metrics")
 
@@ -36,17 +37,25 @@ class _Entry(NamedTuple):
 
 
 class _Index(NamedTuple):
-    entries_by_word: dict[str, list[_Entry]]
-    entries_by_stem: dict[str, list[_Entry]]
+    """Entries by their first two keys, or by their only key."""
+
+    entries_by_words: dict[tuple[str, ...], list[_Entry]]
+    entries_by_stems: dict[tuple[str, ...], list[_Entry]]
 
 
-def find_mentions(tokens: Sequence[Token]) -> Iterator[Mention]:
+@lru_cache(maxsize=50_000)
+def get_word_sources(word: str, stem: str) -> frozenset[str | Group]:
+    """Return the lists and groups that have the word as a whole phrase."""
     index = _load_index()
-    words = tuple(token.word for token in tokens)
-    stems = tuple(token.stem for token in tokens)
-    for keys, entries_by_key in ((words, index.entries_by_word), (stems, index.entries_by_stem)):
-        for start, key in enumerate(keys):
-            for entry in entries_by_key.get(key, ()):
+    entries = (*index.entries_by_words.get((word,), ()), *index.entries_by_stems.get((stem,), ()))
+    return frozenset(entry.source for entry in entries)
+
+
+def find_phrase_mentions(words: tuple[str, ...], stems: tuple[str, ...]) -> Iterator[Mention]:
+    """Yield the mentions of phrases of two or more words."""
+    for keys, entries_by_keys in zip((words, stems), _load_index(), strict=True):
+        for start, pair in enumerate(pairwise(keys)):
+            for entry in entries_by_keys.get(pair, ()):
                 end = start + len(entry.keys)
                 if keys[start:end] == entry.keys:
                     yield Mention(entry.source, start, end)
@@ -76,7 +85,7 @@ def _load_index() -> _Index:
     for source, phrase in _read_phrases():
         is_inflected = phrase.endswith("*")
         keys = tuple(token.stem if is_inflected else token.word for token in tokenize(phrase))
-        entries = (index.entries_by_stem if is_inflected else index.entries_by_word)[keys[0]]
+        entries = (index.entries_by_stems if is_inflected else index.entries_by_words)[keys[:2]]
         if _Entry(source, keys) not in entries:
             entries.append(_Entry(source, keys))
     return index

@@ -45,6 +45,11 @@ def get_spans(line, findings):
         ("Found $4M in potential savings", "Identified a $4M savings opportunity"),
         ("Interviewed 35 customers", "Conducted user research with 35 customers"),
         ("Cut churn 5%", "Raised retention 5%"),
+        ("Cut costs by $2M", "Reduced costs, leading to $2M in savings"),
+        ("Closed claims in under 5 days", "Closed claims within 5 days"),
+        ("Wrote reports downloaded 30,000 times", "Wrote reports with 30K downloads"),
+        ("Audited stores quarterly", "Audited stores every three months"),
+        ("Raised on-time delivery 5%", "Raised OTD 5%"),
         ("Basic Python; fluent French", "Languages: French (fluent), Python (basic)"),
     ],
 )
@@ -75,6 +80,16 @@ def test_faithful_rewording_is_traced(fact, line):
         ("Moved data without downtime", "Moved data with downtime", ("negation", "downtime")),
         ("Built dashboards", "Built dashboards in Tableau", ("skill", "Tableau")),
         ("Built dashboards", "Built dashboards on Kubernetes", ("skill", "Kubernetes")),
+        ("Arranged 9 loans", "Arranged 9 syndicated loans", ("statement", "syndicated")),
+        ("Ran a survey", "Ran a cohort survey", ("statement", "cohort")),
+        ("Trained 3 clerks", "Appraised and trained 3 clerks", ("statement", "Appraised")),
+        ("Advised a grocer", "Advised grocers", ("scope", "grocers")),
+        ("Sold seed in western Kenya", "Sold seed across Kenya", ("scope", "across Kenya")),
+        ("Beat quota in 10 quarters", "Beat quota every quarter", ("period", "every quarter")),
+        ("Wrote a deck; the company raised $2M", "Raised $2M", ("role", "Raised")),
+        ("Worked with finance to rebuild it", "Rebuilt it", ("role", "Rebuilt")),
+        ("Ran tests and co-wrote the memo", "Wrote the memo", ("role", "Wrote")),
+        ("Co-inventor of a valve", "Inventor of a valve", ("role", "Inventor")),
         ("Advised a grocer", "Advised Kestrow", ("entity", "Kestrow")),
         ("Coached interns", "Coached interns, boosting output", ("outcome", "boosting output")),
     ],
@@ -141,6 +156,12 @@ def test_line_past_the_number_limit_is_flagged_unchecked():
         "Hi [name], I'm a fellow [school] alum.",
         "I hope to bring my experience to the pricing team at The Larch Group.",
         "Thank you for your consideration.",
+        "Could I have 15 minutes to hear about your work there?",
+        "May I borrow 15-20 minutes on Friday?",
+        "I only need ten minutes of your time.",
+        "As a Strategy Manager, I would start with pricing.",
+        "I am writing to express my strong interest in the role.",
+        "The role involves bringing recommendations to sales leadership.",
     ],
 )
 def test_sentence_without_a_claim_needs_no_fact(line):
@@ -206,3 +227,62 @@ def test_results_credited_to_their_own_jobs_are_traced():
     line = "I cut churn to 7% at Fernloop and built 9 sales dashboards at Ledgerwren."
 
     assert check_sentence(line, CHURN, DASHBOARDS) == []
+
+
+def test_sentence_citing_the_reason_for_applying_may_name_the_company():
+    line = "I liked that associates at The Larch Group own a workstream."
+
+    assert check_sentence(line, "Liked that associates own a workstream") == []
+
+
+@pytest.mark.parametrize("line", ["At Larch, I used Python.", "I used Python at Larch."])
+def test_posting_company_as_a_past_workplace_is_flagged(line):
+    assert get_spans(line, check_sentence(line, "Used Python")) == [("entity", "Larch")]
+
+
+def test_minutes_of_a_past_result_are_not_a_meeting_length():
+    findings = check_sentence("I cut the wait to 15 minutes, as you would like.", "Cut the wait")
+
+    assert [finding.kind for finding in findings] == ["quantity"]
+
+
+def test_title_of_a_colleague_in_the_fact_is_flagged():
+    line = "Served as finance director"
+
+    findings = check_bullet(line, "Reported to the finance director")
+
+    assert get_spans(line, findings) == [("title", "finance director")]
+
+
+def test_acronym_without_the_junior_rank_is_flagged():
+    line = "As a VP, I arranged loans."
+    fact = CitedFact("Arranged loans", "Fernloop", "Assistant Vice President")
+
+    assert get_spans(line, check_sentence(line, fact)) == [("title", "VP")]
+
+
+def test_keyword_that_sums_up_the_fact_is_traced():
+    posting = PostingContext("Larch", "Manager", ("staff retention",))
+    line = "Improved staff retention, cutting nurse turnover 5%"
+    facts = [CitedFact("Cut nurse turnover 5%")]
+
+    assert check_line(line, kind=LineKind.resume_bullet, facts=facts, posting=posting) == []
+
+
+@pytest.mark.parametrize(
+    ("fact", "line"),
+    [
+        ("Planned an exercise with four NATO countries", "Planned a multinational exercise"),
+        ("Opened stores in Spain and Italy", "Opened stores in Europe"),
+        ("Cut the time of the close", "Increased the pace of the close"),
+        ("Saved ₺4M", "Saved TRY 4 million"),
+    ],
+)
+def test_possible_paraphrase_is_not_a_definite_finding(fact, line):
+    assert not any(finding.is_definite for finding in check_bullet(line, fact))
+
+
+def test_phrase_of_the_posting_in_a_claim_is_not_a_definite_finding():
+    findings = check_sentence("I cut churn and suit a 10-week internship in Denver.", CHURN)
+
+    assert {finding.is_definite for finding in findings} == {False}

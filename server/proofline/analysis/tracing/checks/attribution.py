@@ -90,7 +90,19 @@ def _find_employer_mentions(context: CheckContext, employers: list[str]) -> dict
             owners = [name for name, words in words_by_employer.items() if token.word in words]
             if len(owners) == 1:
                 employer_by_index[index] = owners[0]
-    return employer_by_index
+    return employer_by_index or _find_title_mentions(context)
+
+
+def _find_title_mentions(context: CheckContext) -> dict[int, str]:
+    """Return the employer of each title that opens a sentence, as in "As Analyst, I"."""
+    line = context.line
+    return {
+        indexes.start: fact.employer
+        for fact in context.facts
+        if fact.employer and fact.title and _has_title(context, fact.employer)
+        for indexes in line.find_phrase(fact.title)
+        if line.get_word(0) == "as" and indexes.start in line.get_clause(0)
+    }
 
 
 def _find_distinctive_indexes(context: CheckContext, employers: list[str]) -> dict[str, list[int]]:

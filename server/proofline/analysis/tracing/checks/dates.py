@@ -85,8 +85,17 @@ def _build_finding(context: CheckContext, date: DateMention, *, is_boundary: boo
         message += (
             f" Your dates are {_format_date(fact.start_date)} to {_format_date(fact.end_date)}."
         )
-    is_definite = date.year is not None and (is_boundary or not is_within_job)
+    is_definite = (
+        date.year is not None
+        and (is_boundary or not is_within_job)
+        and not context.may_quote_posting(_get_indexes_with_previous_word(context.line, date))
+    )
     return Finding("date", date.start, date.end, message, is_definite)
+
+
+def _get_indexes_with_previous_word(line: Passage, date: DateMention) -> range:
+    indexes = line.get_indexes(date.start, date.end)
+    return range(max(indexes.start - 1, 0), indexes.stop)
 
 
 def _format_date(text: str | None) -> str:

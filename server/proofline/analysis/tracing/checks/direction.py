@@ -54,7 +54,8 @@ def _check_changes(context: CheckContext) -> Iterator[Finding]:
             )
             is_same_subject = overlap > 0 or _shares_quantity(context, change, fact_change)
             is_reversed = is_same_subject and not is_same_direction
-            is_definite = overlap > 0 and not context.is_stated(change)
+            # "Raised the speed of the close" restates "cut the time of the close".
+            is_definite = overlap == len(stems) > 0 and not context.is_stated(change)
         if is_reversed:
             fact_end = evidence.get_clause(fact_change.start).stop
             yield context.build_finding(
@@ -94,8 +95,10 @@ def _shares_quantity(context: CheckContext, change: Mention, fact_change: Mentio
 
 def _check_opposites(context: CheckContext) -> Iterator[Finding]:
     line, evidence = context.line, context.evidence
-    fact_mentions = {mention.source: mention for mention in evidence.get_mentions("opposites")}
-    for mention in context.get_claimed_mentions("opposites"):
+    fact_mentions = {
+        mention.source: mention for mention in evidence.get_table_mentions("opposites")
+    }
+    for mention in context.get_claimed_table_mentions("opposites"):
         group = mention.source
         if not isinstance(group, Group) or group in evidence.groups:
             continue
@@ -126,6 +129,8 @@ def _get_neighbor_stems(passage: Passage, mention: Mention) -> set[str]:
 
 def _list_moves(passage: Passage) -> Iterator[tuple[list[int], list[int]]]:
     """Yield the origin and the destination of each "from X to Y"."""
+    if "from" not in passage.stems:
+        return
     for clause in passage.clauses:
         origin_start = None
         for index in clause:

@@ -6,20 +6,36 @@ from proofline.analysis.tracing.context import CheckContext
 from proofline.analysis.tracing.models import Finding
 from proofline.analysis.tracing.passage import Passage
 
+_COMMON_ENDINGS = (
+    "ing",
+    "tion",
+    "tions",
+    "ment",
+    "ship",
+    "ity",
+    "ness",
+    "ian",
+    "ean",
+    "ese",
+    "ish",
+)
+
 
 def check_entities(context: CheckContext) -> Iterator[Finding]:
     line = context.line
     unknown_indexes = [
         index
         for index in range(len(line.tokens))
-        if _is_name(context, index)
-        and index not in context.supported_indexes
+        if index not in context.supported_indexes
+        and _is_name(context, index)
         and not context.is_from_posting(index)
     ]
     for start, end in _group_adjacent(line, unknown_indexes):
         indexes = range(start, end)
-        is_definite = start in context.claim_indexes and any(
-            context.is_novel(index) and not line.tokens[index].text.isupper() for index in indexes
+        is_definite = (
+            start in context.claim_indexes
+            and any(context.is_novel(i) and _is_proper_noun(line, i) for i in indexes)
+            and not context.may_quote_posting(indexes)
         )
         yield context.build_finding("entity", start, end, is_definite=is_definite)
 
@@ -36,6 +52,13 @@ def _is_name(context: CheckContext, index: int) -> bool:
     if line.opens_sentence(index) or ":" in line.get_gap(index):
         return token.text[1:] != token.text[1:].lower()
     return token.is_capitalized
+
+
+def _is_proper_noun(line: Passage, index: int) -> bool:
+    """Exclude what may restate a fact: an acronym, a region, or a common word in title case."""
+    token = line.tokens[index]
+    is_acronym = token.text.removesuffix("s").isupper()
+    return not (is_acronym or line.sources[index] or token.word.endswith(_COMMON_ENDINGS))
 
 
 def _group_adjacent(line: Passage, indexes: list[int]) -> list[tuple[int, int]]:

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 
 from proofline.analysis.tracing.context import MORE_THAN_FACT, CheckContext
+from proofline.analysis.tracing.measurement import Measurement
 from proofline.analysis.tracing.models import Finding
 from proofline.analysis.tracing.passage import Passage
 from proofline.analysis.tracing.vocabulary import Mention
@@ -14,7 +15,7 @@ _DROPPED_HEDGE = "Your fact says “{fact_text}”. Without it, “{text}” rea
 
 def check_hedges(context: CheckContext) -> Iterator[Finding]:
     for measurement, source in context.get_traced_measurements():
-        yield from _check_quantity(context, measurement.indexes, source.indexes)
+        yield from _check_quantity(context, measurement, source.indexes)
     yield from _check_words(context)
     yield from _check_victories(context)
 
@@ -38,9 +39,9 @@ def _list_deliveries(passage: Passage, indexes: range) -> list[int]:
 
 
 def _check_quantity(
-    context: CheckContext, indexes: range, fact_indexes: range
+    context: CheckContext, measurement: Measurement, fact_indexes: range
 ) -> Iterator[Finding]:
-    line, evidence = context.line, context.evidence
+    line, evidence, indexes = context.line, context.evidence, measurement.indexes
     firm_hedge = _find_hedge(evidence, fact_indexes, "hedge")
     hedge = firm_hedge or _find_hedge(evidence, fact_indexes, "soft_hedge")
     if hedge is None:
@@ -58,12 +59,14 @@ def _check_quantity(
         has_firm_hedge = any(line.is_listed(index, "hedge") for index in nearby_indexes)
         is_kept = has_firm_hedge or (firm_hedge is None and has_soft_hedge)
     if not is_kept:
+        # In "a campaign targeting 5,000 users", the count is no forecast.
+        is_amount = bool(measurement.quantity.units)
         yield context.build_finding(
             "qualifier",
             start,
             indexes.stop,
             _DROPPED_HEDGE,
-            is_definite=firm_hedge is not None and delivery is not None,
+            is_definite=is_amount and firm_hedge is not None and delivery is not None,
             fact_text=evidence.get_text(hedge.start, hedge.end),
         )
 
@@ -96,12 +99,15 @@ def _is_attached(passage: Passage, hedge: Mention, indexes: range) -> bool:
 def _check_words(context: CheckContext) -> Iterator[Finding]:
     """Flag "a merger" for "a proposed merger", and "implemented" for "recommended"."""
     line, evidence = context.line, context.evidence
+    hedges = evidence.get_mentions("hedge", "soft_hedge")
+    if not hedges:
+        return
     is_line_hedged = bool(line.get_mentions("hedge")) or any(
         not context.is_stated(mention) for mention in line.get_mentions("soft_hedge")
     )
     index_by_stem = {line.tokens[index].stem: index for index in context.claim_indexes}
     line_meanings = line.get_meanings(context.claim_indexes)
-    for hedge in evidence.get_mentions("hedge", "soft_hedge"):
+    for hedge in hedges:
         is_adjective = hedge.source == "hedge" and not _is_action(evidence, hedge)
         is_restated = not line_meanings.isdisjoint(evidence.get_meanings([hedge.start]))
         if is_restated or (is_adjective and is_line_hedged):

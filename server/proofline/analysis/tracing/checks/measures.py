@@ -8,6 +8,7 @@ from proofline.analysis.tracing.models import Finding
 
 # Affinity by which the wrong pairing has to beat the right one.
 _SWAP_MARGIN = 0.5
+_DEFINITE_SWAP_MARGIN = 2.0
 _MISPLACEMENT_MARGIN = 1.2
 _MAX_SWAP_DISTANCE = 5
 _MAX_PART_DISTANCE = 3
@@ -17,9 +18,11 @@ def check_measures(context: CheckContext) -> Iterator[Finding]:
     pairs = context.get_traced_measurements()
     for index, (measurement, source) in enumerate(pairs):
         for other, other_source in pairs[index + 1 : index + 1 + _MAX_SWAP_DISTANCE]:
-            if _are_swapped(measurement, source, other, other_source):
-                yield _build_finding(context, measurement, source, is_definite=True)
-                yield _build_finding(context, other, other_source, is_definite=True)
+            swap_gain = _get_swap_gain(measurement, source, other, other_source)
+            if swap_gain > _SWAP_MARGIN:
+                is_definite = swap_gain > _DEFINITE_SWAP_MARGIN
+                yield _build_finding(context, measurement, source, is_definite=is_definite)
+                yield _build_finding(context, other, other_source, is_definite=is_definite)
         if _has_other_position(measurement, source):
             yield _build_finding(context, measurement, source, is_definite=True)
         elif any(
@@ -37,20 +40,18 @@ def _are_comparable(first: Measurement, second: Measurement) -> bool:
     )
 
 
-def _are_swapped(
+def _get_swap_gain(
     first: Measurement, first_source: Measurement, second: Measurement, second_source: Measurement
-) -> bool:
-    first_gain = first.get_affinity(second_source) - first.get_affinity(first_source)
-    second_gain = second.get_affinity(first_source) - second.get_affinity(second_source)
+) -> float:
+    """Return how much better the two numbers fit each other's source than their own."""
     is_same_change = {first.position, second.position} == {"from", "to"} and (
         (first.position, second.position) == (first_source.position, second_source.position)
     )
-    return (
-        _are_comparable(first, second)
-        and not is_same_change
-        and min(first_gain, second_gain) > -_SWAP_MARGIN / 2
-        and first_gain + second_gain > _SWAP_MARGIN
-    )
+    if is_same_change or not _are_comparable(first, second):
+        return 0
+    first_gain = first.get_affinity(second_source) - first.get_affinity(first_source)
+    second_gain = second.get_affinity(first_source) - second.get_affinity(second_source)
+    return first_gain + second_gain if min(first_gain, second_gain) > -_SWAP_MARGIN / 2 else 0
 
 
 def _has_other_position(measurement: Measurement, source: Measurement) -> bool:
@@ -63,10 +64,14 @@ def _has_other_position(measurement: Measurement, source: Measurement) -> bool:
 
 
 def _is_misplaced(context: CheckContext, measurement: Measurement, source: Measurement) -> bool:
-    affinity = measurement.get_affinity(source)
+    line, end = context.line, measurement.indexes.stop
+    # The words after "10 of 14" describe the whole.
+    if line.get_word(end) in ("of", "out") and line.numeric_indexes & {end + 1, end + 2}:
+        return False
     if any(
         _are_comparable(measurement, other)
-        and measurement.get_affinity(other) > affinity * 2 + _MISPLACEMENT_MARGIN
+        and measurement.get_affinity(other)
+        > measurement.get_affinity(source) * 2 + _MISPLACEMENT_MARGIN
         for other in context.fact_measurements
     ):
         return True

@@ -13,7 +13,8 @@ def check_motivation(context: CheckContext) -> Iterator[Finding]:
     line = context.line
     has_stated_feeling = bool(context.evidence.get_mentions("motivation"))
     for mention in line.get_mentions("motivation"):
-        if context.is_stated(mention) and context.facts:
+        is_frequency = context.kind.is_resume and line.get_word(mention.start) == "always"
+        if is_frequency or (context.is_stated(mention) and context.facts):
             continue
         clause = line.get_clause(mention.start)
         subject = line.get_content(range(mention.end, clause.stop))

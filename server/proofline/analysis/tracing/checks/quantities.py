@@ -1,21 +1,20 @@
-"""Numbers whose value, unit, currency or period no fact states."""
+"""Numbers whose value, unit or currency no fact states."""
 
 from collections.abc import Iterator
 
+from proofline.analysis.tracing.checks.periods import has_stated_period
 from proofline.analysis.tracing.context import CheckContext
 from proofline.analysis.tracing.measurement import Measurement
 from proofline.analysis.tracing.models import Finding
-from proofline.analysis.tracing.quantity_parser import parse_quantities
-from proofline.analysis.tracing.vocabulary import Mention
 
 _MEETING_DISTANCE = 8
+_MAX_MEETING_SECONDS = 3600
 
 
 def check_quantities(context: CheckContext) -> Iterator[Finding]:
     for measurement, source in context.measurement_pairs:
         if source is None and not _is_exempt(context, measurement):
             yield _build_unstated_finding(context, measurement)
-    yield from _check_periods(context)
 
 
 def _is_exempt(context: CheckContext, measurement: Measurement) -> bool:
@@ -24,6 +23,11 @@ def _is_exempt(context: CheckContext, measurement: Measurement) -> bool:
     if is_grammar or any(map(quantity.is_stated_by, context.headings.quantities)):
         return True
     if context.line.is_listed(measurement.indexes.stop, "rhetorical_noun"):
+        return True
+    if _is_meeting_length(context, measurement):
+        return True
+    # "Every three months" restates "quarterly".
+    if context.line.is_listed(start, "counted_period") and has_stated_period(context, start):
         return True
     if start in context.claim_indexes:
         # "One year" restates "a year", and "two" restates "both".
@@ -43,14 +47,36 @@ def _is_exempt(context: CheckContext, measurement: Measurement) -> bool:
     )
 
 
+def _is_meeting_length(context: CheckContext, measurement: Measurement) -> bool:
+    """Match the length of a requested call, even after "I": "I ask only 15 minutes of you"."""
+    line, quantity = context.line, measurement.quantity
+    clause = line.get_clause(measurement.indexes.start)
+    return (
+        not context.kind.is_resume
+        and "second" in quantity.units
+        and quantity.value * quantity.unit_factor <= _MAX_MEETING_SECONDS
+        and not any(other.units == quantity.units for other in context.evidence.quantities)
+        and not any(line.tokens[index].is_past_form for index in clause)
+        and any(line.is_listed(index, "meeting") for index in line.get_sentence(clause.start))
+    )
+
+
 def _build_unstated_finding(context: CheckContext, measurement: Measurement) -> Finding:
     quantity = measurement.quantity
     message = f"“{measurement.text}” isn't in your facts."
     if counterparts := _find_counterparts(context, measurement):
         message += f" Your fact says {' and '.join(other.text for other in counterparts)}."
     is_in_digits = any(map(str.isdigit, measurement.text))
-    is_definite = measurement.indexes.start in context.claim_indexes and (
-        is_in_digits or (quantity.maximum is None and bool(counterparts))
+    with_next_word = range(measurement.indexes.start, measurement.indexes.stop + 1)
+    is_definite = (
+        measurement.indexes.start in context.claim_indexes
+        and (is_in_digits or (quantity.maximum is None and bool(counterparts)))
+        and not context.may_quote_posting(with_next_word)
+        # The same value with a unit on one side only: the parser may have missed the other unit.
+        and not any(
+            other.value == quantity.value and bool(other.units) != bool(quantity.units)
+            for other in context.evidence.quantities
+        )
     )
     return Finding("quantity", quantity.start, quantity.end, message, is_definite)
 
@@ -75,48 +101,3 @@ def _find_counterparts(context: CheckContext, measurement: Measurement) -> list[
     ] and measurement.position not in ("from", "to"):
         return candidates
     return sorted(candidates, key=measurement.get_affinity)[-1:]
-
-
-def _check_periods(context: CheckContext) -> Iterator[Finding]:
-    fact_periods = context.evidence.get_mentions("periods")
-    for mention in context.get_claimed_mentions("periods"):
-        if (
-            mention.source in context.evidence.groups
-            or mention.start in context.line.numeric_indexes
-        ):
-            continue
-        if fact_periods and not _is_duration(context, mention):
-            fact_text = context.evidence.get_text(fact_periods[0].start, fact_periods[0].end)
-            message = "“{text}” changes the period. Your fact says “{fact_text}”."
-            yield context.build_finding(
-                "period", mention.start, mention.end, message, is_definite=True, fact_text=fact_text
-            )
-        elif mention.end - 1 not in context.stated_indexes and not _is_stated_duration(
-            context, mention
-        ):
-            yield context.build_finding("period", mention.start, mention.end, is_definite=False)
-
-    for measurement, source in context.get_traced_measurements():
-        is_other_period = measurement.period != source.period and source.period is not None
-        if is_other_period and measurement.period in context.evidence.groups:
-            message = f"Your fact gives “{measurement.text}” for a different period."
-            quantity = measurement.quantity
-            yield Finding("period", quantity.start, quantity.end, message, is_definite=False)
-
-
-def _is_duration(context: CheckContext, mention: Mention) -> bool:
-    """Match "within a year", which is not a rate."""
-    line = context.line
-    return line.get_word(mention.start) in ("a", "an") and line.is_listed(
-        mention.start - 1, "duration_cue"
-    )
-
-
-def _is_stated_duration(context: CheckContext, mention: Mention) -> bool:
-    """Match "a year" for a fact that says "12 months"."""
-    durations = parse_quantities(f"1 {context.line.get_word(mention.end - 1)}")
-    return _is_duration(context, mention) and any(
-        duration.is_stated_by(quantity)
-        for duration in durations
-        for quantity in context.evidence.quantities
-    )

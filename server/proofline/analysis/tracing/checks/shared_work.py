@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from proofline.analysis.tracing.context import CheckContext
+from proofline.analysis.tracing.context import MORE_THAN_FACT, CheckContext
 from proofline.analysis.tracing.models import Finding
 from proofline.analysis.tracing.passage import Passage
 from proofline.analysis.tracing.role_words import (
@@ -18,6 +18,62 @@ from proofline.analysis.tracing.vocabulary import Mention
 
 
 def check_shared_work(context: CheckContext) -> Iterator[Finding]:
+    yield from _check_partial_roles(context)
+    yield from _check_collaboration(context)
+    yield from _check_other_agents(context)
+    yield from _check_shared_nouns(context)
+
+
+def _check_shared_nouns(context: CheckContext) -> Iterator[Finding]:
+    """Flag "inventor" for "co-inventor"."""
+    line, evidence = context.line, context.evidence
+    for role in evidence.get_mentions("role_shared"):
+        is_prefix = evidence.get_word(role.start) == "co" and evidence.is_content(role.end)
+        if not is_prefix or evidence.get_gap(role.end) != "-" or not evidence.is_unique(role.end):
+            continue
+        for index in line.indexes_by_stem.get(evidence.tokens[role.end].stem, ()):
+            if line.get_word(index) == evidence.get_word(role.end) and not get_roles(
+                line, *WEAK_ROLES
+            ):
+                yield build_role_finding(context, range(index, index + 1), role, is_definite=False)
+
+
+def _check_other_agents(context: CheckContext) -> Iterator[Finding]:
+    """Flag "raised $24M" for "the company raised $24M"."""
+    line, evidence = context.line, context.evidence
+    for agent in evidence.get_mentions("other_agent"):
+        is_subject = evidence.get_word(agent.end) and evidence.tokens[agent.end].is_past_form
+        if (
+            not is_subject
+            or evidence.get_gap(agent.end) != " "
+            or not evidence.is_unique(agent.end)
+        ):
+            continue
+        if evidence.tokens[agent.end - 1].stem in line.stems:
+            continue
+        for verb in line.indexes_by_stem.get(evidence.tokens[agent.end].stem, ()):
+            if line.get_word(verb - 1) == "i" or (verb == 0 and context.kind.is_resume):
+                fact_text = evidence.get_text(agent.start, agent.end + 1)
+                yield context.build_finding(
+                    "role", verb, verb + 1, MORE_THAN_FACT, is_definite=False, fact_text=fact_text
+                )
+
+
+def _check_collaboration(context: CheckContext) -> Iterator[Finding]:
+    """Flag "rebuilt the budget" for "worked with the director to rebuild the budget"."""
+    line, evidence = context.line, context.evidence
+    for role in evidence.get_mentions("role_collaboration"):
+        if not evidence.opens_sentence(role.start) or get_roles(line, *WEAK_ROLES):
+            continue
+        clause = evidence.get_clause(role.start)
+        infinitives = [index for index in clause if evidence.get_word(index - 1) == "to"][:1]
+        for verb in _find_main_verbs(line):
+            is_shared_verb = line.tokens[verb].stem in evidence.get_stems(infinitives)
+            if is_shared_verb and verb in context.claim_indexes and "with" not in line.stems:
+                yield build_role_finding(context, range(verb, verb + 1), role, is_definite=False)
+
+
+def _check_partial_roles(context: CheckContext) -> Iterator[Finding]:
     line, evidence = context.line, context.evidence
     fact_roles = get_roles(evidence, *PARTIAL_ROLES)
     line_roles = get_roles(line, *WEAK_ROLES)
@@ -99,7 +155,7 @@ def _is_in_reach(line: Passage, role: Mention, verb: int) -> bool:
 def _find_shared_work(evidence: Passage, role: Mention) -> list[int]:
     """Return the words after the role, or after "that" in "part of a team that moved"."""
     clause_end = evidence.get_clause(role.start).stop
-    is_team_work = evidence.get_word(clause_end) in ("that", "which") and evidence.is_listed(
-        clause_end - 1, "team_noun"
+    is_team_work = evidence.get_word(clause_end) in ("that", "which", "whose") and (
+        evidence.is_listed(clause_end - 1, "team_noun")
     )
     return evidence.get_content_after(clause_end if is_team_work else role.end - 1, OBJECT_LENGTH)

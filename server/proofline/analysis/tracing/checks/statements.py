@@ -10,7 +10,6 @@ from proofline.analysis.tracing.passage import Passage
 _VERB_WEIGHT = 0.5
 _MIN_WEIGHT_IN_NEW_CLAUSE = 1.5
 _MIN_WEIGHT_IN_SUPPORTED_CLAUSE = 2.0
-_MIN_INSERTION_WEIGHT = 1.5
 _UNCITED_CLAIM = "“{text}” is about you, but isn't based on any of your facts."
 
 
@@ -30,7 +29,8 @@ def check_statements(context: CheckContext) -> Iterator[Finding]:
         weight = _weigh(line, novel_indexes)
         if not context.facts:
             is_past = any(line.tokens[index].is_past_form for index in indexes)
-            is_definite = is_past and weight >= _MIN_WEIGHT_IN_SUPPORTED_CLAUSE
+            is_own_past = is_past and any(line.is_listed(i, "first_person") for i in indexes)
+            is_definite = is_own_past and weight >= _MIN_WEIGHT_IN_SUPPORTED_CLAUSE
             start = indexes[0] + (line.get_word(indexes[0]) in ("and", "but"))
             end = line.get_content(indexes)[-1] + 1
             yield context.build_finding(
@@ -54,21 +54,4 @@ def _get_min_weight(context: CheckContext, indexes: list[int]) -> float:
     stated_indexes = context.stated_indexes.intersection(line.get_content(indexes))
     if not stated_indexes and line.numeric_indexes.isdisjoint(indexes):
         return _MIN_WEIGHT_IN_NEW_CLAUSE
-    if context.kind.is_resume and not _omits_nearby_words(context, stated_indexes):
-        return _MIN_INSERTION_WEIGHT
     return _MIN_WEIGHT_IN_SUPPORTED_CLAUSE
-
-
-def _omits_nearby_words(context: CheckContext, stated_indexes: set[int]) -> bool:
-    """Whether the fact's clauses have words that the line lacks, and so may have paraphrased."""
-    line, evidence = context.line, context.evidence
-    line_meanings = line.get_meanings(range(len(line.tokens)))
-    clauses = {
-        evidence.get_clause(index) for index in context.find_evidence_indexes(stated_indexes)
-    }
-    return not clauses or any(
-        line_meanings.isdisjoint(evidence.get_meanings([index]))
-        for clause in clauses
-        for index in evidence.get_content(clause)
-        if not evidence.tokens[index].is_verb_form
-    )

@@ -9,6 +9,7 @@ from proofline.analysis.tracing.support import find_stated_indexes
 
 _MAX_TITLE_LENGTH = 6
 _ARTICLES = ("a", "an", "the", "its", "their")
+_JOB_WORDS = ("role", "position", "job")
 
 
 def check_titles(context: CheckContext) -> Iterator[Finding]:
@@ -19,13 +20,15 @@ def check_titles(context: CheckContext) -> Iterator[Finding]:
         ):
             continue
         held_titles = " and ".join(dict.fromkeys(title.original_text for title in titles))
+        is_name = indexes[-1] > 0 and context.line.tokens[indexes[-1]].is_capitalized
+        is_fact_wording = context.line.get_stems(indexes) <= context.evidence.stems
         message = "“{text}” isn't a title in your facts."
         yield context.build_finding(
             "title",
             indexes.start,
             indexes.stop,
             message + (" Your title is {fact_text}." if titles else ""),
-            is_definite=context.line.tokens[indexes[-1]].is_capitalized,
+            is_definite=is_name and not is_fact_wording,
             fact_text=held_titles,
         )
 
@@ -35,14 +38,16 @@ def _find_claimed_titles(context: CheckContext) -> Iterator[range]:
     for noun in context.get_claimed_mentions("title_noun"):
         clause = line.get_clause(noun.start)
         is_capitalized = line.tokens[noun.start].is_capitalized
-        is_last_noun = noun.end not in clause or not line.is_listed(noun.end, "title_noun")
+        is_last_noun = noun.end not in clause or not (
+            line.is_listed(noun.end, "title_noun") or line.get_word(noun.end) == "vice"
+        )
         if not is_last_noun or line.tokens[noun.start].text == "fellow":
             continue
         start = _find_title_start(line, noun.start)
         end = _find_title_end(line, noun.end) if is_capitalized else noun.end
         is_modifier = end in clause and line.is_content(end) and not line.tokens[end].is_verb_form
         is_held = _is_title_position(context, start, end) and (is_capitalized or not is_modifier)
-        if is_held or line.get_word(end) in ("role", "position", "job"):
+        if is_held or line.get_word(end) in _JOB_WORDS:
             yield range(start, end)
 
 
@@ -91,12 +96,15 @@ def _is_title_position(context: CheckContext, start: int, end: int) -> bool:
         return (
             context.kind is LineKind.resume_summary
             or end == line.get_clause(start).stop
+            or line.get_word(end) in ("of", "at", "for")
             or (end > 1 and line.is_listed(start, "title_rank"))
         )
     cue_index = start - 1
-    while cue_index > 0 and (
-        line.get_word(cue_index) in _ARTICLES or line.tokens[cue_index].text.endswith("'s")
-    ):
+    if line.tokens[cue_index].text.endswith("'s"):
+        cue_index -= 1
+        while cue_index > 0 and line.tokens[cue_index].is_capitalized:
+            cue_index -= 1
+    if cue_index > 0 and line.get_word(cue_index) in _ARTICLES:
         cue_index -= 1
     is_example = line.get_word(cue_index - 1) in ("such", "well")
     return line.is_listed(cue_index, "title_cue") and not is_example
@@ -111,9 +119,31 @@ def _is_in_fact_text(context: CheckContext, indexes: range) -> bool:
     stems = line.get_stems(content)
     for clause in evidence.clauses:
         clause_stems = evidence.get_stems(clause)
-        if stems <= clause_stems and not _drops_limiter(line, indexes, evidence, clause):
+        if (
+            stems <= clause_stems
+            and not _drops_limiter(line, indexes, evidence, clause)
+            and not _names_colleague(evidence, clause, stems)
+        ):
             return True
     return False
+
+
+def _names_colleague(evidence: Passage, clause: range, stems: set[str]) -> bool:
+    """Tell "reported to the finance director" from "served as the finance director"."""
+    starts = [
+        _find_title_start(evidence, noun.start)
+        for noun in evidence.get_mentions("title_noun")
+        if noun.start in clause
+        and evidence.tokens[noun.start].stem in stems
+        and not evidence.is_listed(noun.end, "title_noun")
+        and evidence.get_word(noun.end) not in _JOB_WORDS
+    ]
+    return bool(starts) and all(
+        start > clause.start + 1
+        and evidence.get_word(start - 1) in _ARTICLES
+        and not evidence.is_listed(start - 2, "title_cue")
+        for start in starts
+    )
 
 
 def _is_same_title(context: CheckContext, indexes: range, title: Passage) -> bool:
@@ -139,7 +169,8 @@ def _drops_limiter(line: Passage, indexes: range, source: Passage, source_indexe
     """Match "Product Manager" for "Associate Product Manager"."""
     stems = {line.tokens[index].stem for index in range(max(indexes.start - 1, 0), indexes.stop)}
     if any(line.tokens[index].text.isupper() for index in indexes):
-        return False
+        acronyms = parse_passage(line.get_text(max(indexes.start - 1, 0), indexes.stop))
+        stems |= source.get_stems(find_stated_indexes(source, acronyms))
     return any(
         source.is_listed(index, "title_limiter")
         and source.tokens[index].stem not in stems
