@@ -7,7 +7,7 @@ import {BrowserWebView} from './BrowserWebView';
 import {documentPicker, pdf, sharing} from './fileServices';
 import {reminders} from './reminders';
 
-export const APPROVE_PURCHASES_EVENT = 'proofline:approve-purchases';
+const APPROVE_PURCHASES_EVENT = 'proofline:approve-purchases';
 
 const secureStorage = {
   getToken: async () => localStorage.getItem(STORAGE_KEYS.token),

@@ -1,6 +1,6 @@
 import {STORAGE_KEYS} from '../fakes/storageKeys';
 
-export const OPEN_REMINDER_EVENT = 'proofline:open-reminder';
+const OPEN_REMINDER_EVENT = 'proofline:open-reminder';
 
 const readPermission = () =>
   localStorage.getItem(STORAGE_KEYS.reminderPermission) ?? 'undetermined';

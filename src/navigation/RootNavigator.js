@@ -8,17 +8,12 @@ import {AccountLoadingScreen} from '../screens/auth/AccountLoadingScreen';
 import {createNavigationTheme, useTheme} from '../theme';
 import {AuthStack} from './AuthStack';
 import {MainStack} from './MainStack';
-import {navigationRef} from './navigationRef';
 import {OnboardingStack} from './OnboardingStack';
 
 function ThemedNavigationContainer({children}) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      {children}
-    </NavigationContainer>
-  );
+  return <NavigationContainer theme={navigationTheme}>{children}</NavigationContainer>;
 }
 
 function SignedInNavigator() {

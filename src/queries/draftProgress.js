@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 2000;
 // A socket can die without closing, for example while the app is in the background.
 const SOCKET_CHECK_INTERVAL_MS = 15000;
 
-export const isDraftActive = draft => draft?.status === 'queued' || draft?.status === 'running';
+const isDraftActive = draft => draft?.status === 'queued' || draft?.status === 'running';
 
 /** Follow a draft over its socket, and by polling while the socket is down. */
 export function useDraftProgressQuery(draftId) {

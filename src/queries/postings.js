@@ -7,7 +7,7 @@ import {invalidateCredits} from './credits';
 import {getDraftQueryKey} from './drafts';
 import {factsQueryKey} from './facts';
 
-export const getPostingQueryKey = postingId => ['postings', postingId];
+const getPostingQueryKey = postingId => ['postings', postingId];
 
 async function cachePosting(queryClient, posting) {
   const queryKey = getPostingQueryKey(posting.id);

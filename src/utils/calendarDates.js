@@ -5,22 +5,12 @@ import dayjs from 'dayjs';
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 const NEARBY_MONTH_COUNT = 4;
 
-/** Return the local calendar date of a Date, an ISO timestamp or epoch milliseconds. */
-export function toCalendarDate(instant) {
-  return dayjs(instant).format(CALENDAR_DATE_FORMAT);
-}
-
 export function getToday() {
-  return toCalendarDate(Date.now());
+  return dayjs().format(CALENDAR_DATE_FORMAT);
 }
 
 export function addDays(date, dayCount) {
   return dayjs(date).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
-}
-
-/** Return the signed number of days from `startDate` to `endDate`. */
-export function countDaysBetween(startDate, endDate) {
-  return dayjs(endDate).diff(startDate, 'day');
 }
 
 /** Return the epoch milliseconds of `hour` o'clock local time on `date`. */

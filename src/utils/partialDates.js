@@ -17,7 +17,7 @@ export function joinPartialDate({year, month}) {
 }
 
 /** Return "Jul 2022", "2022", or an empty string for null. */
-export function formatPartialDate(partialDate) {
+function formatPartialDate(partialDate) {
   const {month} = splitPartialDate(partialDate);
   return month ? dayjs(`${partialDate}-01`).format('MMM YYYY') : (partialDate ?? '');
 }

@@ -6,7 +6,7 @@ import {Button, ButtonRow, ErrorNotice, FormTextField, IconButton, Sheet} from '
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {ChangeActions} from './ChangeActions';
 import {ChangeDetails, CitedFacts, FindingsNotice} from './ChangeDetails';
-import {createTextSchema} from './createTextSchema';
+import {createStatementSchema} from './createStatementSchema';
 import {PromptRow} from './PromptRow';
 import {getDisplayText, getLineStatus, listLinesByDocument} from './reviewLines';
 import {useLineReview} from './useLineReview';
@@ -46,7 +46,7 @@ export function ChangeSheet({draft, canEdit}) {
   const [isEditing, setIsEditing] = useState(false);
   const form = useFormik({
     initialValues: {text: ''},
-    validationSchema: createTextSchema(t, t('change.emptyText')),
+    validationSchema: createStatementSchema(t, t('change.emptyText')),
     onSubmit: async ({text}) => {
       const editedText = text.trim().replace(/\s+/g, ' ');
       const savedLine = await review.decideLine({decision: 'edited', editedText});

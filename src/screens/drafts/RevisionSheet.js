@@ -8,7 +8,7 @@ import {ROUTES} from '../../navigation/routes';
 import {useRequestRevisionMutation} from '../../queries/draftReview';
 import {spacing} from '../../theme';
 import {createRandomId} from '../../utils/createRandomId';
-import {createTextSchema} from './createTextSchema';
+import {createStatementSchema} from './createStatementSchema';
 
 export function RevisionSheet({draftId, visible, onClose}) {
   const {t} = useTranslation('drafts');
@@ -17,7 +17,7 @@ export function RevisionSheet({draftId, visible, onClose}) {
   const [idempotencyKey] = useState(createRandomId);
   const form = useFormik({
     initialValues: {text: ''},
-    validationSchema: createTextSchema(t, t('revision.required')),
+    validationSchema: createStatementSchema(t, t('revision.required')),
     onSubmit: ({text}) =>
       revision.mutate({instruction: text, idempotencyKey}, {onSuccess: onClose}),
   });

@@ -2,16 +2,15 @@ import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import * as yup from 'yup';
+import {MAX_PASTED_TEXT_LENGTH} from '../../api/limits';
 import {Button, FormTextField, Notice, Sheet} from '../../components';
 import {getErrorMessage, i18n} from '../../locales';
 import {usePasteResumeMutation} from '../../queries/facts';
 import {useServices} from '../../services/ServicesContext';
 import {createTextSchema} from '../facts/forms/schemas';
 
-const MAX_TEXT_LENGTH = 50000;
-
 const pasteSchema = yup.object({
-  text: createTextSchema(MAX_TEXT_LENGTH).required(i18n.t('onboarding:paste.required')),
+  text: createTextSchema(MAX_PASTED_TEXT_LENGTH).required(i18n.t('onboarding:paste.required')),
 });
 
 /** `onImported(result)` runs after the sheet has closed. */

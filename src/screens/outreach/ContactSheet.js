@@ -1,6 +1,7 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
+import {MAX_NAME_LENGTH} from '../../api/limits';
 import {
   Button,
   DateField,
@@ -8,12 +9,10 @@ import {
   IconButton,
   SegmentedControl,
   Sheet,
+  SwitchField,
 } from '../../components';
 import {getToday} from '../../utils/calendarDates';
-import {SwitchField} from '../facts/forms/SwitchField';
 import {getConnectionOptions} from './connections';
-
-const MAX_NAME_LENGTH = 200;
 
 /** Mount it for each opening. Without `onDelete` it adds `contact` instead of editing it. */
 export function ContactSheet({contact, onSave, onDelete, ...sheetProps}) {

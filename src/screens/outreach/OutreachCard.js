@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
+import {MAX_NAME_LENGTH} from '../../api/limits';
 import {
   Button,
   ButtonRow,
@@ -10,12 +11,12 @@ import {
   Notice,
   SegmentedControl,
   SelectField,
+  TextSheet,
   useSnackbar,
 } from '../../components';
 import {ROUTES} from '../../navigation/routes';
 import {useAccountQuery, useUpdateAccountMutation} from '../../queries/account';
 import {useFactsQuery} from '../../queries/facts';
-import {TextSheet} from '../tracker/TextSheet';
 import {
   buildPeopleSearchUrl,
   CONNECTIONS,
@@ -23,8 +24,6 @@ import {
   getOrganizations,
 } from './connections';
 import {OutreachNote} from './OutreachNote';
-
-const MAX_SCHOOL_LENGTH = 200;
 
 function OrganizationPrompt({connection, onAddSchool}) {
   const {t} = useTranslation('outreach');
@@ -108,7 +107,7 @@ export function OutreachCard({application}) {
         visible={isAddingSchool}
         title={t('school.add')}
         initialText=""
-        limit={MAX_SCHOOL_LENGTH}
+        limit={MAX_NAME_LENGTH}
         mutation={accountMutation}
         getVariables={school => ({school})}
         inputProps={{

@@ -1,12 +1,20 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Hint, Notice, SectionLabel, Text, useSnackbar} from '../../components';
+import {
+  Button,
+  CharacterCounter,
+  Hint,
+  Notice,
+  SectionLabel,
+  Text,
+  TextSheet,
+  useSnackbar,
+} from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useEditOutreachNoteMutation} from '../../queries/applications';
 import {useServices} from '../../services/ServicesContext';
 import {useThemedStyles} from '../../theme';
-import {CharacterCounter, TextSheet} from '../tracker/TextSheet';
 import {fillNote, MAX_NOTE_LENGTH, NAME_SLOT, SLOTS} from './connections';
 
 export function OutreachNote({applicationId, note, organization}) {

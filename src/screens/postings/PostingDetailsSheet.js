@@ -2,9 +2,9 @@ import {useFormik} from 'formik';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
+import {MAX_NAME_LENGTH} from '../../api/limits';
 import {Button, ErrorNotice, FormTextField, Sheet} from '../../components';
 import {useUpdatePostingMutation} from '../../queries/postings';
-import {MAX_NAME_LENGTH} from '../facts/forms/schemas';
 
 export function PostingDetailsSheet({visible, posting, onClose}) {
   const {t} = useTranslation('postings');

@@ -1,11 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, Card, Divider, IconButton, ListCard, ListRow, Notice} from '../../components';
+import {
+  Button,
+  Card,
+  Divider,
+  IconButton,
+  ListCard,
+  ListRow,
+  Notice,
+  RoleHeading,
+} from '../../components';
 import {ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme';
 import {RequirementList} from './RequirementList';
-import {RoleHeading} from './RoleHeading';
 
 export function PostingPreview({posting, onEditDetails, onAddMotivation}) {
   const {t} = useTranslation('postings');

@@ -1,8 +1,7 @@
 import {string} from 'yup';
-
-const MAX_ANSWER_LENGTH = 1000;
+import {MAX_STATEMENT_LENGTH} from '../../api/limits';
 
 /** The field has no `maxLength`, which would cut pasted text without notice. */
 export function createAnswerSchema(t) {
-  return string().trim().max(MAX_ANSWER_LENGTH, t('question.tooLong'));
+  return string().trim().max(MAX_STATEMENT_LENGTH, t('question.tooLong'));
 }

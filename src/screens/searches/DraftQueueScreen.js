@@ -7,6 +7,7 @@ import {
   EmptyState,
   IconButton,
   Notice,
+  RoleHeading,
   Screen,
   SectionLabel,
   Text,
@@ -18,7 +19,6 @@ import {ROUTES} from '../../navigation/routes';
 import {useAccountQuery} from '../../queries/account';
 import {useDraftQueue} from '../../queries/draftQueue';
 import {spacing} from '../../theme';
-import {RoleHeading} from '../postings/RoleHeading';
 
 function QueuedRoleCard({role, onOpen, onRemove}) {
   const {t} = useTranslation('searches');

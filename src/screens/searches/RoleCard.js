@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Card, Icon, IconButton, Text, Touchable} from '../../components';
+import {Badge, Card, Icon, IconButton, RoleHeading, Text, Touchable} from '../../components';
 import {ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme';
-import {RoleHeading} from '../postings/RoleHeading';
 
 /** A tap selects the role, or opens its application if it has one. */
 export function RoleCard({role, isSelected, isQueued, onToggle}) {

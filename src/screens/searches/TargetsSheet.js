@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {MAX_NAME_LENGTH, MAX_TARGET_COUNT} from '../../api/limits';
 import {Button, Sheet, TagInput} from '../../components';
-import {MAX_NAME_LENGTH, MAX_TARGET_COUNT} from '../facts/forms/schemas';
 
 const TEXT_KEYS = {titles: 'facts:targets.targetTitles', cities: 'facts:targets.targetCities'};
 

@@ -1,19 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Switch} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
-import {Icon, ListRow} from '../../components';
+import {Icon, ListRow, SwitchIndicator} from '../../components';
 import {
   useReminderPermissionQuery,
   useRequestReminderPermissionMutation,
 } from '../../queries/reminderPermission';
 import {remindersToggled, selectRemindersEnabled} from '../../redux/remindersSlice';
 import {useServices} from '../../services/ServicesContext';
-import {useTheme} from '../../theme';
 
 export function RemindersRow() {
   const {t} = useTranslation('settings');
-  const {colors} = useTheme();
   const {reminders} = useServices();
   const dispatch = useDispatch();
   const isEnabled = useSelector(selectRemindersEnabled);
@@ -40,7 +36,6 @@ export function RemindersRow() {
       />
     );
   }
-  // The whole row is the control, because the switch alone is below the minimum target size.
   return (
     <ListRow
       role="switch"
@@ -50,15 +45,7 @@ export function RemindersRow() {
       title={t('reminders.title')}
       subtitle={t(isEnabled ? `reminders.${permission}` : 'reminders.off')}
       onPress={toggleReminders}
-      right={
-        <View aria-hidden pointerEvents="none">
-          <Switch
-            value={isEnabled}
-            color={colors.onPrimary}
-            trackColor={{true: colors.primary, false: colors.textSecondary}}
-          />
-        </View>
-      }
+      right={<SwitchIndicator value={isEnabled} />}
     />
   );
 }

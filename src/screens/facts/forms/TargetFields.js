@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {MAX_NAME_LENGTH, MAX_TARGET_COUNT} from '../../../api/limits';
 import {FormTextField, TagInput} from '../../../components';
 import {spacing} from '../../../theme';
-import {MAX_NAME_LENGTH, MAX_TARGET_COUNT} from './schemas';
 
 export const getTargetValues = ({school, targetTitles, targetCities}) => ({
   school,

@@ -1,11 +1,7 @@
 import * as yup from 'yup';
+import {MAX_LINK_COUNT, MAX_NAME_LENGTH, MAX_STATEMENT_LENGTH} from '../../../api/limits';
 import {i18n} from '../../../locales';
 
-// These limits mirror the server's, which is authoritative.
-export const MAX_NAME_LENGTH = 200;
-export const MAX_TARGET_COUNT = 10;
-const MAX_FACT_LENGTH = 1000;
-const MAX_LINK_COUNT = 10;
 const YEAR_PATTERN = /^(19|20)\d\d$/;
 
 const getMessage = (key, values) => i18n.t(`facts:validation.${key}`, values);
@@ -23,7 +19,7 @@ const yearSchema = yup
   .matches(YEAR_PATTERN, {message: getMessage('year'), excludeEmptyString: true});
 
 export const factSchema = yup.object({
-  text: createTextSchema(MAX_FACT_LENGTH).required(getMessage('factRequired')),
+  text: createTextSchema(MAX_STATEMENT_LENGTH).required(getMessage('factRequired')),
 });
 
 export const splitLinks = text =>

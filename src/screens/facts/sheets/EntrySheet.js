@@ -1,14 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, FormTextField, SegmentedControl} from '../../../components';
+import {Button, FormTextField, SegmentedControl, SwitchField} from '../../../components';
 import {spacing} from '../../../theme';
 import {createRandomId} from '../../../utils/createRandomId';
 import {joinPartialDate, splitPartialDate} from '../../../utils/partialDates';
 import {buildCardUpdate, getHeadingFields} from '../cards/cardModel';
 import {PartialDateFields} from '../forms/PartialDateFields';
 import {entrySchema} from '../forms/schemas';
-import {SwitchField} from '../forms/SwitchField';
 import {FormSheet} from './FormSheet';
 import {useFactForm} from './useFactForm';
 

@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {FormTextField, SelectField} from '../../../components';
+import {FormTextField, SelectField, SwitchField} from '../../../components';
 import {createRandomId} from '../../../utils/createRandomId';
 import {buildCardUpdate, getCardHeading} from '../cards/cardModel';
 import {factSchema} from '../forms/schemas';
-import {SwitchField} from '../forms/SwitchField';
 import {FormSheet} from './FormSheet';
 import {useFactForm} from './useFactForm';
 

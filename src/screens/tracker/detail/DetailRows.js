@@ -1,17 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListCard, ListRow} from '../../../components';
+import {MAX_NOTES_LENGTH} from '../../../api/limits';
+import {ListCard, ListRow, TextSheet} from '../../../components';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {ROUTES} from '../../../navigation/routes';
 import {useUpdateApplicationMutation} from '../../../queries/applications';
 import {formatLongDate} from '../../../utils/calendarDates';
 import {isUnsentStage, needsReview} from '../stages';
-import {TextSheet} from '../TextSheet';
 import {AppliedDateSheet} from './AppliedDateSheet';
 import {DeadlineSheet} from './DeadlineSheet';
-
-const MAX_NOTES_LENGTH = 5000;
 
 export function DetailRows({application}) {
   const {t} = useTranslation('tracker');

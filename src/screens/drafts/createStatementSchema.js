@@ -1,13 +1,12 @@
 import {object, string} from 'yup';
-
-const MAX_TEXT_LENGTH = 1000;
+import {MAX_STATEMENT_LENGTH} from '../../api/limits';
 
 /** The schema of a form with one required `text` field: an edited line or an instruction. */
-export function createTextSchema(t, requiredMessage) {
+export function createStatementSchema(t, requiredMessage) {
   return object({
     text: string()
       .trim()
       .required(requiredMessage)
-      .max(MAX_TEXT_LENGTH, t('change.longText', {count: MAX_TEXT_LENGTH})),
+      .max(MAX_STATEMENT_LENGTH, t('change.longText', {count: MAX_STATEMENT_LENGTH})),
   });
 }

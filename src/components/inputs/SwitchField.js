@@ -1,10 +1,10 @@
-import {StyleSheet, Switch, View} from 'react-native';
-import {Text, Touchable} from '../../../components';
-import {sizes, spacing, useTheme} from '../../../theme';
+import {StyleSheet, View} from 'react-native';
+import {sizes, spacing} from '../../theme';
+import {Touchable} from '../buttons/Touchable';
+import {SwitchIndicator} from '../controls/SwitchIndicator';
+import {Text} from '../text/Text';
 
-/** The whole row is the control, so that the target is larger than the switch. */
 export function SwitchField({label, hint, value, onChange}) {
-  const {colors} = useTheme();
   return (
     <Touchable
       role="switch"
@@ -21,13 +21,7 @@ export function SwitchField({label, hint, value, onChange}) {
           </Text>
         ) : null}
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          thumbColor={colors.onPrimary}
-          trackColor={{true: colors.primary, false: colors.textSecondary}}
-        />
-      </View>
+      <SwitchIndicator value={value} />
     </Touchable>
   );
 }
@@ -35,5 +29,4 @@ export function SwitchField({label, hint, value, onChange}) {
 const styles = StyleSheet.create({
   row: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   texts: {flex: 1},
-  indicator: {pointerEvents: 'none', paddingRight: spacing.xs},
 });

@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {InitialAvatar, Text} from '../../components';
 import {useWindowSizeClass} from '../../hooks/useWindowSizeClass';
 import {spacing} from '../../theme';
+import {Text} from '../text/Text';
+import {InitialAvatar} from './InitialAvatar';
 
 export function RoleHeading({title, company, location, variant = 'subtitle', right, style}) {
   const {isNarrow} = useWindowSizeClass();

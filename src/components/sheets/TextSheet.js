@@ -1,15 +1,10 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {Button, ErrorNotice, Sheet, Text, TextField} from '../../components';
-
-export function CharacterCounter({count, limit}) {
-  const {t} = useTranslation('tracker');
-  return (
-    <Text variant="caption" color={count > limit ? 'error' : 'textSecondary'} align="right">
-      {t('textSheet.counter', {count, limit})}
-    </Text>
-  );
-}
+import {Button} from '../buttons/Button';
+import {ErrorNotice} from '../feedback/Notice';
+import {TextField} from '../inputs/TextField';
+import {CharacterCounter} from '../text/CharacterCounter';
+import {Sheet} from './Sheet';
 
 /**
  * Edit one text and save it through `mutation`, whose variables `getVariables(text)` returns.
@@ -27,7 +22,7 @@ export function TextSheet({
   inputProps,
   onClose,
 }) {
-  const {t} = useTranslation('tracker');
+  const {t} = useTranslation();
   const validate = ({text}) => {
     const excessCount = countCharacters(text.trim()) - limit;
     if (excessCount > 0) {
