@@ -7,14 +7,14 @@ from alembic.config import Config
 from redis import Redis
 from sqlalchemy import NullPool, create_engine, make_url
 
-ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+_ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 
 
 def replace_database_name(database_url: str, name: str) -> str:
     return make_url(database_url).set(database=name).render_as_string(hide_password=False)
 
 
-def execute_database_statement(database_url: str, statement: str) -> None:
+def _execute_database_statement(database_url: str, statement: str) -> None:
     """Run `statement`, with `{name}` standing for the URL's database, which need not exist."""
     url = make_url(database_url)
     with create_engine(url.set(database=""), poolclass=NullPool).connect() as connection:
@@ -23,17 +23,17 @@ def execute_database_statement(database_url: str, statement: str) -> None:
 
 
 def create_database(database_url: str) -> None:
-    execute_database_statement(
+    _execute_database_statement(
         database_url, "CREATE DATABASE IF NOT EXISTS {name} CHARACTER SET utf8mb4"
     )
 
 
 def drop_database(database_url: str) -> None:
-    execute_database_statement(database_url, "DROP DATABASE IF EXISTS {name}")
+    _execute_database_statement(database_url, "DROP DATABASE IF EXISTS {name}")
 
 
 def create_alembic_config(database_url: str) -> Config:
-    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+    return Config(_ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
 
 
 def migrate_database(database_url: str) -> None:

@@ -27,10 +27,10 @@ from proofline.core.settings import Settings
 from proofline.runtime import create_runtime
 from proofline.searches.refresh import refresh_boards
 
-LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+_LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
-def prepare_backends(settings: Settings) -> None:
+def _prepare_backends(settings: Settings) -> None:
     try:
         database.create_database(settings.database_url)
     except OperationalError as error:
@@ -42,7 +42,7 @@ def prepare_backends(settings: Settings) -> None:
     database.migrate_database(settings.database_url)
 
 
-def isolate_environment() -> None:
+def _isolate_environment() -> None:
     """Point this process and its worker at a new database, new Redis keys and the fake model."""
     name = f"proofline_test_{uuid.uuid4().hex[:12]}"
     database_url = create_dev_settings().database_url
@@ -52,13 +52,13 @@ def isolate_environment() -> None:
     os.environ["LLM_RESPONSE_FORMAT"] = "json_schema"
 
 
-def delete_storage(settings: Settings) -> None:
+def _delete_storage(settings: Settings) -> None:
     database.drop_database(settings.database_url)
     database.delete_redis_keys(Redis.from_url(settings.redis_url), settings.redis_key_prefix)
 
 
 @contextmanager
-def run_worker() -> Iterator[None]:
+def _run_worker() -> Iterator[None]:
     environment = {**os.environ, "C_FORCE_ROOT": "1", "PYTHONWARNINGS": "ignore:You're running"}
     with subprocess.Popen([sys.executable, "-m", "dev.worker"], env=environment) as process:
         try:
@@ -85,13 +85,13 @@ def main() -> None:
     configure_logging()
     logging.getLogger("proofline").setLevel(logging.WARNING)
     if is_temporary:
-        isolate_environment()
+        _isolate_environment()
 
     inbox = Inbox()
     settings = create_dev_settings(
         smtp_host="127.0.0.1", smtp_port=inbox.port, smtp_security="none"
     )
-    prepare_backends(settings)
+    _prepare_backends(settings)
     runtime = create_runtime(settings, create_dev_integrations(settings))
     refresh_boards(runtime)
     app = create_app(runtime)
@@ -99,7 +99,7 @@ def main() -> None:
     app.include_router(create_panel_router(inbox))
     app.add_middleware(
         CORSMiddleware,
-        allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,
+        allow_origin_regex=_LOOPBACK_ORIGIN_PATTERN,
         allow_methods=["*"],
         allow_headers=["*"],
         expose_headers=["*"],
@@ -107,10 +107,10 @@ def main() -> None:
 
     with ExitStack() as cleanup:
         if is_temporary:
-            cleanup.callback(delete_storage, settings)
+            cleanup.callback(_delete_storage, settings)
         inbox.controller.start()
         cleanup.callback(inbox.controller.stop)
-        cleanup.enter_context(run_worker())
+        cleanup.enter_context(_run_worker())
         host = os.environ.get("API_HOST", "127.0.0.1")
         print(f"API at http://{host}:{get_api_port()}", flush=True)
         uvicorn.run(

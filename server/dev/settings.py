@@ -5,14 +5,14 @@ from dotenv import dotenv_values
 
 from proofline.core.settings import Settings
 
-DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/proofline_dev"
-DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
-DEFAULT_API_PORT = 8000
+_DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/proofline_dev"
+_DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
+_DEFAULT_API_PORT = 8000
 FAKE_MODEL_PATH = "/dev/model"
 
 
 def get_api_port() -> int:
-    return int(os.environ.get("API_PORT", DEFAULT_API_PORT))
+    return int(os.environ.get("API_PORT", _DEFAULT_API_PORT))
 
 
 def get_fake_model_url() -> str:
@@ -22,8 +22,8 @@ def get_fake_model_url() -> str:
 def create_dev_settings(**overrides: Any) -> Settings:  # noqa: ANN401
     """Return development defaults, below `.env`, the environment and `overrides`."""
     defaults: dict[str, Any] = {
-        "database_url": DEFAULT_DATABASE_URL,
-        "redis_url": DEFAULT_REDIS_URL,
+        "database_url": _DEFAULT_DATABASE_URL,
+        "redis_url": _DEFAULT_REDIS_URL,
         "redis_key_prefix": "proofline_dev:",
         "secret_key": "development-only-secret-key-0123456789",
         "smtp_host": "127.0.0.1",

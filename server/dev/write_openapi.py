@@ -8,9 +8,9 @@ from dev.settings import create_dev_settings
 from proofline.api import create_app
 from proofline.runtime import create_runtime
 
-OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
+_OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 if __name__ == "__main__":
     settings = create_dev_settings()
     app = create_app(create_runtime(settings, create_dev_integrations(settings)))
-    OPENAPI_PATH.write_text(json.dumps(app.openapi(), indent=2) + "\n", encoding="utf-8")
+    _OPENAPI_PATH.write_text(json.dumps(app.openapi(), indent=2) + "\n", encoding="utf-8")

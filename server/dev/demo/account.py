@@ -32,7 +32,7 @@ from proofline.postings.service import save_posting
 from proofline.runtime import Runtime
 
 SAMPLE_RESUME = Path(__file__).with_name("resume.txt").read_text(encoding="utf-8")
-PACK_CREDIT_COUNT = 10
+_PACK_CREDIT_COUNT = 10
 # Each application's stage, and the days since it was sent.
 STAGE_CYCLE = [
     (Stage.APPLIED, 14),
@@ -63,26 +63,26 @@ def sign_in_demo_account(runtime: Runtime, *, email: str, application_count: int
         if application_count:
             user.consented_provider = runtime.settings.llm_provider_name
         session.flush()
-        for _ in range(0, application_count, PACK_CREDIT_COUNT):
+        for _ in range(0, application_count, _PACK_CREDIT_COUNT):
             grant_credits(
                 session,
                 user_id=user.id,
-                amount=PACK_CREDIT_COUNT,
+                amount=_PACK_CREDIT_COUNT,
                 kind=CreditKind.PURCHASE,
                 ref=generate_id(),
             )
-    add_applications(use_instant_model(runtime), user_id=user.id, count=application_count)
+    _add_applications(_use_instant_model(runtime), user_id=user.id, count=application_count)
     return token
 
 
-def use_instant_model(runtime: Runtime) -> Runtime:
+def _use_instant_model(runtime: Runtime) -> Runtime:
     settings = runtime.settings.model_copy(update={"llm_response_format": "json_schema"})
     llm = LlmClient(settings, FakeModel(delay_seconds=0).create_transport())
     integrations = dataclasses.replace(runtime.integrations, llm=llm)
     return dataclasses.replace(runtime, integrations=integrations)
 
 
-def add_applications(runtime: Runtime, *, user_id: str, count: int) -> None:
+def _add_applications(runtime: Runtime, *, user_id: str, count: int) -> None:
     sites = runtime.integrations.hiring_sites
     listings = [sites.list_postings(board) for board in runtime.integrations.employer_boards]
     urls = [item.url for items in itertools.zip_longest(*listings) for item in items if item]
@@ -100,12 +100,12 @@ def add_applications(runtime: Runtime, *, user_id: str, count: int) -> None:
         if stage != Stage.DRAFTED:
             today = get_current_time().date()
             applied_at = today - timedelta(days_since_applied) if days_since_applied else None
-            advance_application(
+            _advance_application(
                 runtime, user_id=user_id, draft_id=draft.id, stage=stage, applied_at=applied_at
             )
 
 
-def advance_application(
+def _advance_application(
     runtime: Runtime, *, user_id: str, draft_id: str, stage: Stage, applied_at: date | None
 ) -> None:
     with runtime.sessions.begin() as session:

@@ -14,10 +14,10 @@ from dev.fake_model.rules import Json
 from dev.settings import FAKE_MODEL_PATH
 
 # The fictional employers whose postings make the model misbehave.
-FAILING_COMPANY = "Faultline Systems"
-SLOW_COMPANY = "Slowwater Capital"
-INVENTING_COMPANY = "Roundup Labs"
-SLOW_DELAY_SECONDS = 45
+_FAILING_COMPANY = "Faultline Systems"
+_SLOW_COMPANY = "Slowwater Capital"
+_INVENTING_COMPANY = "Roundup Labs"
+_SLOW_DELAY_SECONDS = 45
 
 
 def get_answer_name(body: Json) -> str:
@@ -37,7 +37,7 @@ def write_answer(body: Json) -> Json:
     payload = get_payload(body)
     match get_answer_name(body):
         case "ResumeAnswer":
-            should_invent_number = get_company(body) == INVENTING_COMPANY
+            should_invent_number = get_company(body) == _INVENTING_COMPANY
             return rules.write_resume(payload, should_invent_number=should_invent_number)
         case "LetterAnswer":
             return rules.write_letter(payload)
@@ -59,8 +59,8 @@ class FakeModel:
         """Record the request and return the HTTP status and body of its answer."""
         self.requests.append(body)
         company = get_company(body)
-        await asyncio.sleep(SLOW_DELAY_SECONDS if company == SLOW_COMPANY else self.delay_seconds)
-        if company == FAILING_COMPANY:
+        await asyncio.sleep(_SLOW_DELAY_SECONDS if company == _SLOW_COMPANY else self.delay_seconds)
+        if company == _FAILING_COMPANY:
             return 500, {"error": {"message": "Simulated model failure"}}
         return 200, build_completion(json.dumps(write_answer(body)))
 

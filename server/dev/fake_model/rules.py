@@ -9,30 +9,30 @@ from proofline.analysis.lexicon import find_covered_keywords, find_skills
 
 Json = dict[str, Any]
 
-VERBS = tomllib.loads(Path(__file__).with_name("verbs.toml").read_text(encoding="utf-8"))
-PAST_TENSES = {gerund: past for past, gerund in VERBS["gerunds"].items()}
-RESULT_BY_METHOD = re.compile(r"(?P<verb>\w+) (?P<result>.+) by (?P<gerund>\w+ing) (?P<method>.+)")
-MAX_CHANGE_COUNT = 5
+_VERBS = tomllib.loads(Path(__file__).with_name("verbs.toml").read_text(encoding="utf-8"))
+_PAST_TENSES = {gerund: past for past, gerund in _VERBS["gerunds"].items()}
+_RESULT_BY_METHOD = re.compile(r"(?P<verb>\w+) (?P<result>.+) by (?P<gerund>\w+ing) (?P<method>.+)")
+_MAX_CHANGE_COUNT = 5
 
 
-def reword_bullet(text: str) -> str:
+def _reword_bullet(text: str) -> str:
     """Move a trailing "by doing" clause to the front, or else swap the verb for a synonym."""
-    if match := RESULT_BY_METHOD.fullmatch(text.rstrip(".")):
+    if match := _RESULT_BY_METHOD.fullmatch(text.rstrip(".")):
         verb, gerund = match["verb"].lower(), match["gerund"]
-        past_tense = PAST_TENSES.get(gerund, gerund.removesuffix("ing") + "ed")
-        result_verb = VERBS["gerunds"].get(verb, verb.removesuffix("ed") + "ing")
+        past_tense = _PAST_TENSES.get(gerund, gerund.removesuffix("ing") + "ed")
+        result_verb = _VERBS["gerunds"].get(verb, verb.removesuffix("ed") + "ing")
         return f"{past_tense.capitalize()} {match['method']}, {result_verb} {match['result']}"
     verb, _, rest = text.partition(" ")
-    return f"{VERBS['synonyms'].get(verb, verb)} {rest}".strip()
+    return f"{_VERBS['synonyms'].get(verb, verb)} {rest}".strip()
 
 
-def invent_number(text: str) -> str:
+def _invent_number(text: str) -> str:
     if match := re.search(r"\d+", text):
         return f"{text[: match.start()]}{int(match[0]) + 2}{text[match.end() :]}"
     return f"{text.rstrip('.')}, saving 37%"
 
 
-def list_job_facts(payload: Json) -> list[tuple[Json, Json]]:
+def _list_job_facts(payload: Json) -> list[tuple[Json, Json]]:
     return [
         (entry, fact)
         for entry in payload["entries"]
@@ -41,7 +41,7 @@ def list_job_facts(payload: Json) -> list[tuple[Json, Json]]:
     ]
 
 
-def explain_change(payload: Json, text: str) -> str:
+def _explain_change(payload: Json, text: str) -> str:
     keywords = find_covered_keywords(text, payload["posting"]["keywords"])
     if keywords:
         return f"The posting asks for {keywords[0]}, and this line shows it."
@@ -51,31 +51,31 @@ def explain_change(payload: Json, text: str) -> str:
 def write_resume(payload: Json, *, should_invent_number: bool) -> Json:
     changes: list[Json] = []
     additions: list[Json] = []
-    for entry, fact in list_job_facts(payload):
-        line = {"cites": [fact["id"]], "reason": explain_change(payload, fact["text"])}
+    for entry, fact in _list_job_facts(payload):
+        line = {"cites": [fact["id"]], "reason": _explain_change(payload, fact["text"])}
         if fact["on_resume"]:
-            text = reword_bullet(fact["text"])
+            text = _reword_bullet(fact["text"])
             if should_invent_number and not changes:
-                text = invent_number(text)
+                text = _invent_number(text)
             if text != fact["text"]:
                 changes.append({**line, "fact": fact["id"], "action": "reword", "text": text})
         elif find_covered_keywords(fact["text"], payload["posting"]["keywords"]):
             additions.append({**line, "entry": entry["id"], "text": fact["text"].rstrip(".")})
     jobs = [entry for entry in payload["entries"] if entry["section"] != "education"][:2]
     return {
-        "changes": changes[:MAX_CHANGE_COUNT],
+        "changes": changes[:_MAX_CHANGE_COUNT],
         "additions": additions,
         "summary": {
             "text": "; ".join(f"{job['title']} at {job['organization']}" for job in jobs),
             "cites": [job["id"] for job in jobs],
             "reason": "A summary puts your most recent roles first for a reader in a new field.",
         },
-        "skill_lines": write_skill_lines(payload),
+        "skill_lines": _write_skill_lines(payload),
     }
 
 
-def write_skill_lines(payload: Json) -> list[Json]:
-    facts = [fact for _, fact in list_job_facts(payload)] + payload["additional_facts"]
+def _write_skill_lines(payload: Json) -> list[Json]:
+    facts = [fact for _, fact in _list_job_facts(payload)] + payload["additional_facts"]
     lines = []
     for label, kind in (("Tools", "tool"), ("Methods", "method"), ("Skills", "skill")):
         fact_ids = {
@@ -110,7 +110,7 @@ def write_letter(payload: Json) -> Json:
             [
                 write_sentence(
                     f"{opening} {fact['text'][0].lower()}{fact['text'][1:].rstrip('.')}.",
-                    explain_change(payload, fact["text"]),
+                    _explain_change(payload, fact["text"]),
                     fact,
                 )
                 for opening, fact in zip(openings, facts, strict=False)

@@ -18,7 +18,7 @@ from proofline.core.settings import Settings
 from proofline.models.accounts import AuthSession
 from proofline.runtime import AppRuntime, Runtime
 
-ALGORITHM = "HS256"
+_ALGORITHM = "HS256"
 
 
 def issue_token(session: Session, settings: Settings, *, user_id: str) -> str:
@@ -27,7 +27,7 @@ def issue_token(session: Session, settings: Settings, *, user_id: str) -> str:
     session.flush()
     expires_at = get_current_time() + timedelta(days=settings.session_lifetime_days)
     claims = {"sub": user_id, "jti": auth_session.id, "exp": expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), algorithm=ALGORITHM)
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), algorithm=_ALGORITHM)
 
 
 def decode_session_id(settings: Settings, token: str) -> str:
@@ -35,7 +35,7 @@ def decode_session_id(settings: Settings, token: str) -> str:
         claims = jwt.decode(
             token,
             settings.secret_key.get_secret_value(),
-            algorithms=[ALGORITHM],
+            algorithms=[_ALGORITHM],
             options={"require_exp": True, "require_jti": True},
         )
     except JWTError as error:
@@ -53,7 +53,7 @@ def authenticate_token(runtime: Runtime, token: str) -> str:
     return user_id
 
 
-async def get_bearer_token(
+async def _get_bearer_token(
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
     ],
@@ -63,7 +63,7 @@ async def get_bearer_token(
     return credentials.credentials
 
 
-BearerToken = Annotated[str, Depends(get_bearer_token)]
+BearerToken = Annotated[str, Depends(_get_bearer_token)]
 
 
 async def get_current_user_id(runtime: AppRuntime, token: BearerToken) -> AsyncIterator[str]:

@@ -26,11 +26,11 @@ def delete_user_data(runtime: Runtime, *, user_id: str) -> DeletionResponse:
         # Foreign keys cascade to all other tables.
         session.delete(user)
 
-    revocations = [revoke_apple_token(runtime, ciphertext) for ciphertext in apple_ciphertexts]
+    revocations = [_revoke_apple_token(runtime, ciphertext) for ciphertext in apple_ciphertexts]
     return DeletionResponse(needs_apple_revocation=not all(revocations))
 
 
-def revoke_apple_token(runtime: Runtime, ciphertext: str | None) -> bool:
+def _revoke_apple_token(runtime: Runtime, ciphertext: str | None) -> bool:
     provider = runtime.integrations.identity_providers.get("apple")
     refresh_token = decrypt_refresh_token(runtime.settings, ciphertext) if ciphertext else None
     if provider is None or refresh_token is None:

@@ -4,19 +4,19 @@ import secrets
 
 from proofline.runtime import Runtime
 
-NONCE_LIFETIME_SECONDS = 10 * 60
+_NONCE_LIFETIME_SECONDS = 10 * 60
 
 
-def build_nonce_key(runtime: Runtime, nonce: str) -> str:
+def _build_nonce_key(runtime: Runtime, nonce: str) -> str:
     return f"{runtime.settings.redis_key_prefix}nonce:{nonce}"
 
 
 def issue_nonce(runtime: Runtime) -> str:
     nonce = secrets.token_urlsafe(32)
-    runtime.redis.set(build_nonce_key(runtime, nonce), 1, ex=NONCE_LIFETIME_SECONDS)
+    runtime.redis.set(_build_nonce_key(runtime, nonce), 1, ex=_NONCE_LIFETIME_SECONDS)
     return nonce
 
 
 def consume_nonce(runtime: Runtime, nonce: str) -> bool:
     """Return whether `nonce` was issued, unused and unexpired."""
-    return bool(runtime.redis.delete(build_nonce_key(runtime, nonce)))
+    return bool(runtime.redis.delete(_build_nonce_key(runtime, nonce)))

@@ -28,7 +28,7 @@ def sign_in_with_id_token(runtime: Runtime, request: PlatformSignIn) -> SessionR
     refresh_token = provider.fetch_refresh_token(authorization_code) if authorization_code else None
 
     with runtime.sessions.begin() as session:
-        identity = get_or_link_identity(
+        identity = _get_or_link_identity(
             session, provider_name=request.provider, verified_identity=verified_identity
         )
         user = lock_user(session, user_id=identity.user_id)
@@ -38,7 +38,7 @@ def sign_in_with_id_token(runtime: Runtime, request: PlatformSignIn) -> SessionR
         return start_session(session, runtime.settings, user=user)
 
 
-def get_or_link_identity(
+def _get_or_link_identity(
     session: Session, *, provider_name: ProviderName, verified_identity: VerifiedIdentity
 ) -> Identity:
     """Return the known identity, or link a new one to the account of its verified address."""

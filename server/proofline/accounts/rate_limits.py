@@ -15,22 +15,22 @@ DAILY_CODES_PER_EMAIL = RateLimit("daily_codes", max_count=30, window_seconds=24
 CODES_PER_CLIENT = RateLimit("client_codes", max_count=1000, window_seconds=15 * 60)
 SIGN_INS_PER_CLIENT = RateLimit("client_sign_ins", max_count=2000, window_seconds=15 * 60)
 
-IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+_IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
-def get_client_network(request: Request) -> str:
+def _get_client_network(request: Request) -> str:
     """Return the client's address, or its /64 for IPv6, where one subscriber holds them all."""
     host = request.client.host if request.client else ""
     with suppress(ValueError):
         address = ipaddress.IPv6Address(host)
-        network = ipaddress.IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+        network = ipaddress.IPv6Network((address, _IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
         return str(address.ipv4_mapped or network)
     return host
 
 
 def limit_client_codes(runtime: AppRuntime, request: Request) -> None:
-    runtime.rate_limiter.enforce_limit(CODES_PER_CLIENT, subject=get_client_network(request))
+    runtime.rate_limiter.enforce_limit(CODES_PER_CLIENT, subject=_get_client_network(request))
 
 
 def limit_client_sign_ins(runtime: AppRuntime, request: Request) -> None:
-    runtime.rate_limiter.enforce_limit(SIGN_INS_PER_CLIENT, subject=get_client_network(request))
+    runtime.rate_limiter.enforce_limit(SIGN_INS_PER_CLIENT, subject=_get_client_network(request))

@@ -25,11 +25,11 @@ from proofline.runtime import AppRuntime
 
 router = APIRouter(tags=["accounts"])
 
-CODE_LIMIT = Depends(rate_limits.limit_client_codes)
-SIGN_IN_LIMIT = Depends(rate_limits.limit_client_sign_ins)
+_CODE_LIMIT = Depends(rate_limits.limit_client_codes)
+_SIGN_IN_LIMIT = Depends(rate_limits.limit_client_sign_ins)
 
 
-@router.post("/auth/code", status_code=204, dependencies=[CODE_LIMIT])
+@router.post("/auth/code", status_code=204, dependencies=[_CODE_LIMIT])
 async def request_code(runtime: AppRuntime, body: CodeRequest) -> None:
     def store_code() -> str:
         for limit in (rate_limits.CODES_PER_EMAIL, rate_limits.DAILY_CODES_PER_EMAIL):
@@ -47,7 +47,7 @@ async def request_code(runtime: AppRuntime, body: CodeRequest) -> None:
     )
 
 
-@router.post("/auth/verify", dependencies=[SIGN_IN_LIMIT])
+@router.post("/auth/verify", dependencies=[_SIGN_IN_LIMIT])
 def verify_code(runtime: AppRuntime, body: CodeVerification) -> SessionResponse:
     with runtime.sessions.begin() as session:
         failure = sign_in_codes.consume_code(session, email=body.email, code=body.code)
@@ -57,12 +57,12 @@ def verify_code(runtime: AppRuntime, body: CodeVerification) -> SessionResponse:
     raise InvalidInputError(failure, "The sign-in code was not accepted.")
 
 
-@router.post("/auth/nonce", dependencies=[SIGN_IN_LIMIT])
+@router.post("/auth/nonce", dependencies=[_SIGN_IN_LIMIT])
 def create_nonce(runtime: AppRuntime) -> NonceResponse:
     return NonceResponse(nonce=issue_nonce(runtime))
 
 
-@router.post("/auth/platform", dependencies=[SIGN_IN_LIMIT])
+@router.post("/auth/platform", dependencies=[_SIGN_IN_LIMIT])
 @isolate_threads
 def verify_platform_sign_in(runtime: AppRuntime, body: PlatformSignIn) -> SessionResponse:
     return sign_in_with_id_token(runtime, body)

@@ -12,7 +12,7 @@ from proofline.models.base import generate_id
 from proofline.models.credits import CreditKind
 from proofline.models.facts import Job, Profile
 
-SIGNUP_CREDIT_COUNT = 2
+_SIGNUP_CREDIT_COUNT = 2
 
 
 def get_or_create_user(session: Session, *, email: str) -> User:
@@ -27,7 +27,7 @@ def get_or_create_user(session: Session, *, email: str) -> User:
         grant_credits(
             session,
             user_id=user.id,
-            amount=SIGNUP_CREDIT_COUNT,
+            amount=_SIGNUP_CREDIT_COUNT,
             kind=CreditKind.SIGNUP,
             ref=user.id,
         )

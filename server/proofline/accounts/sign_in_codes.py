@@ -10,7 +10,7 @@ from proofline.core.clock import get_current_time
 from proofline.models.accounts import SignInCode
 
 CODE_LIFETIME_MINUTES = 10
-MAX_ATTEMPT_COUNT = 5
+_MAX_ATTEMPT_COUNT = 5
 
 CodeFailure = Literal["wrong_code", "code_expired", "too_many_attempts"]
 
@@ -37,11 +37,11 @@ def consume_code(session: Session, *, email: str, code: str) -> CodeFailure | No
     stored_code = session.get(SignInCode, email, with_for_update=True)
     if stored_code is None or stored_code.expires_at <= get_current_time():
         return "code_expired"
-    if stored_code.attempt_count >= MAX_ATTEMPT_COUNT:
+    if stored_code.attempt_count >= _MAX_ATTEMPT_COUNT:
         return "too_many_attempts"
     if not pbkdf2_sha256.verify(code, stored_code.code_hash):
         stored_code.attempt_count += 1
-        has_attempts_left = stored_code.attempt_count < MAX_ATTEMPT_COUNT
+        has_attempts_left = stored_code.attempt_count < _MAX_ATTEMPT_COUNT
         return "wrong_code" if has_attempts_left else "too_many_attempts"
     session.delete(stored_code)
     return None

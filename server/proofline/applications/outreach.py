@@ -30,7 +30,7 @@ def save_contact(
     """Create or replace the contact whose id the app generated."""
     contact = session.get(Contact, contact_id)
     if contact is None:
-        enforce_contact_limit(session, application_id=application.id)
+        _enforce_contact_limit(session, application_id=application.id)
         contact = Contact(id=contact_id, user_id=application.user_id, application_id=application.id)
         session.add(contact)
     elif contact.application_id != application.id:
@@ -42,7 +42,7 @@ def save_contact(
     return contact
 
 
-def enforce_contact_limit(session: Session, *, application_id: str) -> None:
+def _enforce_contact_limit(session: Session, *, application_id: str) -> None:
     query = select(func.count()).where(Contact.application_id == application_id)
     if session.execute(query).scalar_one() >= MAX_CONTACTS_PER_APPLICATION:
         raise InvalidInputError(

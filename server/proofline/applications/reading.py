@@ -15,7 +15,7 @@ from proofline.models.applications import Application, Contact, OutreachNote
 from proofline.models.drafts import Draft
 from proofline.models.postings import Posting
 
-SUMMARY_QUERY = (
+_SUMMARY_QUERY = (
     select(
         Application.id,
         Application.posting_id,
@@ -43,14 +43,14 @@ SUMMARY_QUERY = (
 
 def load_summaries(session: Session, *, user_id: str) -> list[ApplicationSummary]:
     """Return the user's applications, newest first."""
-    rows = session.execute(SUMMARY_QUERY, {"user_id": user_id})
+    rows = session.execute(_SUMMARY_QUERY, {"user_id": user_id})
     return [ApplicationSummary.model_validate(row._asdict()) for row in rows]
 
 
 def load_detail(session: Session, *, user_id: str, application_id: str) -> ApplicationDetail:
     """Raise NotFoundError if the application is absent or belongs to another user."""
     session.flush()
-    query = SUMMARY_QUERY.add_columns(Posting.url, Posting.location, Application.notes).where(
+    query = _SUMMARY_QUERY.add_columns(Posting.url, Posting.location, Application.notes).where(
         Application.id == application_id
     )
     row = session.execute(query, {"user_id": user_id}).one_or_none()

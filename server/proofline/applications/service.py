@@ -12,7 +12,7 @@ from proofline.models.applications import EDITABLE_STAGES, Application, Stage
 from proofline.models.drafts import ACTIVE_STATUSES, Draft
 from proofline.models.queries import get_owned_row, lock_user
 
-FOLLOW_UP_DELAY = timedelta(days=14)
+_FOLLOW_UP_DELAY = timedelta(days=14)
 
 
 def lock_application(session: Session, *, user_id: str, application_id: str) -> Application:
@@ -29,14 +29,16 @@ def update_application(application: Application, update: ApplicationUpdate) -> N
 
 def change_stage(session: Session, *, application: Application, change: StageChange) -> None:
     if change.stage not in EDITABLE_STAGES:
-        advance_application(session, application=application, change=change)
+        _advance_application(session, application=application, change=change)
     elif application.stage not in EDITABLE_STAGES:
-        reopen_application(session, application=application)
+        _reopen_application(session, application=application)
     elif change.stage == Stage.APPROVED and not application.is_approved:
         raise ConflictError("approval_required", "stage=approved needs the draft's approval.")
 
 
-def advance_application(session: Session, *, application: Application, change: StageChange) -> None:
+def _advance_application(
+    session: Session, *, application: Application, change: StageChange
+) -> None:
     # These stages freeze the documents, which an active draft is about to replace.
     is_drafting = session.get_one(Draft, application.latest_draft_id).status in ACTIVE_STATUSES
     if is_drafting:
@@ -50,10 +52,10 @@ def advance_application(session: Session, *, application: Application, change: S
     if change.stage == Stage.APPLIED:
         if application.applied_at is None:
             raise InvalidInputError("applied_date_required", "stage=applied needs appliedAt.")
-        application.follow_up_date = application.applied_at + FOLLOW_UP_DELAY
+        application.follow_up_date = application.applied_at + _FOLLOW_UP_DELAY
 
 
-def reopen_application(session: Session, *, application: Application) -> None:
+def _reopen_application(session: Session, *, application: Application) -> None:
     application.stage = Stage.APPROVED if application.is_approved else Stage.DRAFTED
     application.applied_at = None
     application.follow_up_date = None

@@ -32,7 +32,7 @@ def grant_purchase(
     )
     if earlier_purchase_id is None:
         if verified.is_test:
-            enforce_test_purchase_limit(session, user_id=user_id)
+            _enforce_test_purchase_limit(session, user_id=user_id)
         purchase = Purchase(
             user_id=user_id,
             store=request.store,
@@ -53,7 +53,7 @@ def grant_purchase(
     )
 
 
-def enforce_test_purchase_limit(session: Session, *, user_id: str) -> None:
+def _enforce_test_purchase_limit(session: Session, *, user_id: str) -> None:
     count_query = select(func.count()).where(Purchase.user_id == user_id, Purchase.is_test)
     if session.scalars(count_query).one() >= MAX_TEST_PURCHASE_COUNT:
         raise InvalidInputError(

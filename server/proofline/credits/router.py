@@ -17,7 +17,7 @@ from proofline.runtime import AppRuntime
 
 router = APIRouter(tags=["credits"])
 
-RECEIPTS_PER_USER = RateLimit("receipts", max_count=60, window_seconds=10 * 60)
+_RECEIPTS_PER_USER = RateLimit("receipts", max_count=60, window_seconds=10 * 60)
 
 
 @router.get("/credits")
@@ -35,7 +35,7 @@ def get_credits(runtime: AppRuntime, user_id: CurrentUserId) -> CreditsResponse:
 def verify_purchase(
     runtime: AppRuntime, user_id: CurrentUserId, body: PurchaseVerification
 ) -> PurchaseResponse:
-    runtime.rate_limiter.enforce_limit(RECEIPTS_PER_USER, subject=user_id)
+    runtime.rate_limiter.enforce_limit(_RECEIPTS_PER_USER, subject=user_id)
     store = runtime.integrations.app_stores.get(body.store)
     if store is None:
         raise StoreUnavailableError(f"Purchases through {body.store} are not configured.")

@@ -7,11 +7,11 @@ from pydantic import AfterValidator, BaseModel, Field
 from proofline.core.limits import MAX_LINE_CHARACTERS
 
 
-def collapse_whitespace(text: str) -> str:
+def _collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
-Text = Annotated[str, Field(max_length=MAX_LINE_CHARACTERS), AfterValidator(collapse_whitespace)]
+Text = Annotated[str, Field(max_length=MAX_LINE_CHARACTERS), AfterValidator(_collapse_whitespace)]
 
 
 class CitedText(BaseModel):

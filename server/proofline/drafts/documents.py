@@ -21,19 +21,19 @@ from proofline.drafts.snapshot import Snapshot, SnapshotEntry
 from proofline.models.applications import Layout
 from proofline.models.drafts import DraftLine, Section
 
-CLOSING_SECTIONS = (Section.LEADERSHIP, Section.ADDITIONAL)
-SECTION_ORDERS = {
-    Layout.IVY_MBA: (Section.EDUCATION, Section.EXPERIENCE, *CLOSING_SECTIONS),
-    Layout.MINIMAL: (Section.EXPERIENCE, Section.EDUCATION, *CLOSING_SECTIONS),
+_CLOSING_SECTIONS = (Section.LEADERSHIP, Section.ADDITIONAL)
+_SECTION_ORDERS = {
+    Layout.IVY_MBA: (Section.EDUCATION, Section.EXPERIENCE, *_CLOSING_SECTIONS),
+    Layout.MINIMAL: (Section.EXPERIENCE, Section.EDUCATION, *_CLOSING_SECTIONS),
     Layout.PIVOT: (
         Section.SUMMARY,
         Section.SKILLS,
         Section.EDUCATION,
         Section.EXPERIENCE,
-        *CLOSING_SECTIONS,
+        *_CLOSING_SECTIONS,
     ),
 }
-HEADINGS = {
+_HEADINGS = {
     Section.SUMMARY: "Summary",
     Section.SKILLS: "Relevant skills",
     Section.EDUCATION: "Education",
@@ -41,9 +41,9 @@ HEADINGS = {
     Section.LEADERSHIP: "Leadership",
     Section.ADDITIONAL: "Additional",
 }
-NAME_SUFFIX = re.compile(r",.*|\s(?:Jr|Sr|II|III|IV)\.?$")
-FILE_NAME_WORD = re.compile(r"[^\W_]+")
-MAX_FILE_NAME_PART_CHARACTERS = 24
+_NAME_SUFFIX = re.compile(r",.*|\s(?:Jr|Sr|II|III|IV)\.?$")
+_FILE_NAME_WORD = re.compile(r"[^\W_]+")
+_MAX_FILE_NAME_PART_CHARACTERS = 24
 
 
 def build_documents(
@@ -61,7 +61,7 @@ def build_documents(
         layout_lines = [line for line in resume_lines if is_in_layout(line, snapshot, layout)]
         covered = set(title_keywords).union(*(keywords_by_line[line.id] for line in layout_lines))
         return ResumeDocument(
-            sections=build_sections(snapshot, layout_lines, layout),
+            sections=_build_sections(snapshot, layout_lines, layout),
             covered_keywords=[keyword for keyword in snapshot.keywords if keyword in covered],
             missing_keywords=[keyword for keyword in snapshot.keywords if keyword not in covered],
         )
@@ -69,13 +69,13 @@ def build_documents(
     return DraftDocuments(
         header=DocumentHeader(full_name=snapshot.full_name, contact_items=snapshot.contact_items),
         resumes={layout: build_resume(layout) for layout in Layout},
-        letter=build_letter(snapshot, lines, letter_date),
-        removal_candidate_ids=rank_removal_candidates(snapshot, resume_lines, keywords_by_line),
+        letter=_build_letter(snapshot, lines, letter_date),
+        removal_candidate_ids=_rank_removal_candidates(snapshot, resume_lines, keywords_by_line),
         file_name_stem=build_file_name_stem(snapshot.full_name, snapshot.company),
     )
 
 
-def build_sections(
+def _build_sections(
     snapshot: Snapshot, lines: list[DraftLine], layout: Layout
 ) -> list[DocumentSection]:
     line_ids: defaultdict[str, list[str]] = defaultdict(list)
@@ -91,7 +91,7 @@ def build_sections(
                 DocumentRole(
                     id=role.id,
                     title=role.title,
-                    dates=format_dates(role, has_months=layout == Layout.MINIMAL),
+                    dates=_format_dates(role, has_months=layout == Layout.MINIMAL),
                     line_ids=line_ids[role.id],
                 )
                 for role in roles
@@ -99,7 +99,7 @@ def build_sections(
         )
 
     sections = []
-    for section in SECTION_ORDERS[layout]:
+    for section in _SECTION_ORDERS[layout]:
         section_entries = [entry for entry in snapshot.entries if entry.section == section]
         groups = groupby(section_entries, key=lambda entry: entry.organization.casefold())
         entries = [build_entry(list(roles)) for _, roles in groups]
@@ -107,7 +107,7 @@ def build_sections(
             sections.append(
                 DocumentSection(
                     kind=section,
-                    heading=HEADINGS[section],
+                    heading=_HEADINGS[section],
                     entries=entries,
                     line_ids=line_ids[section],
                 )
@@ -115,7 +115,7 @@ def build_sections(
     return sections
 
 
-def format_dates(entry: SnapshotEntry, *, has_months: bool) -> str:
+def _format_dates(entry: SnapshotEntry, *, has_months: bool) -> str:
     def format_date(partial_date: str) -> str:
         year, _, month = partial_date.partition("-")
         return f"{calendar.month_abbr[int(month)]} {year}" if month and has_months else year
@@ -127,7 +127,7 @@ def format_dates(entry: SnapshotEntry, *, has_months: bool) -> str:
     return start if start == end else f"{start} – {end or 'Present'}"
 
 
-def build_letter(snapshot: Snapshot, lines: list[DraftLine], letter_date: date) -> LetterDocument:
+def _build_letter(snapshot: Snapshot, lines: list[DraftLine], letter_date: date) -> LetterDocument:
     paragraphs: defaultdict[int, list[str]] = defaultdict(list)
     for line in lines:
         if line.section == Section.LETTER:
@@ -142,7 +142,7 @@ def build_letter(snapshot: Snapshot, lines: list[DraftLine], letter_date: date) 
     )
 
 
-def rank_removal_candidates(
+def _rank_removal_candidates(
     snapshot: Snapshot, lines: list[DraftLine], keywords_by_line: dict[str, list[str]]
 ) -> list[str]:
     """Order bullets by fewest keywords, then no number, then the lowest on the page."""
@@ -162,10 +162,10 @@ def rank_removal_candidates(
 
 
 def build_file_name_stem(full_name: str, company: str) -> str:
-    names = NAME_SUFFIX.sub("", full_name).split()
+    names = _NAME_SUFFIX.sub("", full_name).split()
     parts = [*names[1:][-1:], *names[:1], company]
     safe_parts = [
-        "-".join(FILE_NAME_WORD.findall(re.sub("['’]", "", part)))[:MAX_FILE_NAME_PART_CHARACTERS]
+        "-".join(_FILE_NAME_WORD.findall(re.sub("['’]", "", part)))[:_MAX_FILE_NAME_PART_CHARACTERS]
         for part in parts
     ]
     return "_".join(part.strip("-") for part in safe_parts if part) or "Proofline"

@@ -102,7 +102,7 @@ def check_user_text(
     return min(findings, remaining, key=len)
 
 
-def get_line_kind(line: DraftLine) -> LineKind:
+def _get_line_kind(line: DraftLine) -> LineKind:
     if line.section == Section.LETTER:
         return LineKind.cover_letter
     return LineKind.resume_summary if line.section in PIVOT_SECTIONS else LineKind.resume_bullet
@@ -115,11 +115,11 @@ def check_new_text(snapshot: Snapshot, line: DraftLine) -> list[StoredFinding]:
     findings = check_text(
         snapshot,
         line.new_text,
-        kind=get_line_kind(line),
+        kind=_get_line_kind(line),
         cited_ids=line.fact_ids,
         entry_id=line.entry_id,
     )
-    return findings + list_line_verdicts(snapshot, line, text=line.new_text)
+    return findings + _list_line_verdicts(snapshot, line, text=line.new_text)
 
 
 def check_edited_text(snapshot: Snapshot, line: DraftLine) -> list[StoredFinding]:
@@ -128,14 +128,14 @@ def check_edited_text(snapshot: Snapshot, line: DraftLine) -> list[StoredFinding
     findings = check_user_text(
         snapshot,
         line.edited_text,
-        kind=get_line_kind(line),
+        kind=_get_line_kind(line),
         cited_ids=line.fact_ids,
         entry_id=line.entry_id,
     )
-    return findings or list_line_verdicts(snapshot, line, text=line.edited_text)
+    return findings or _list_line_verdicts(snapshot, line, text=line.edited_text)
 
 
-def list_line_verdicts(snapshot: Snapshot, line: DraftLine, *, text: str) -> list[StoredFinding]:
+def _list_line_verdicts(snapshot: Snapshot, line: DraftLine, *, text: str) -> list[StoredFinding]:
     return list_standing_verdicts(
         snapshot, text, cited_ids=line.fact_ids, verified_text=line.new_text, findings=line.findings
     )

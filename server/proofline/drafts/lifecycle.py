@@ -23,7 +23,7 @@ from proofline.models.queries import get_owned_row, lock_user
 MAX_REVISION_COUNT = 1
 # A failed draft costs model calls and no credit.
 MAX_FAILED_DRAFT_COUNT = 10
-FAILED_DRAFT_WINDOW = timedelta(hours=1)
+_FAILED_DRAFT_WINDOW = timedelta(hours=1)
 
 
 def create_draft(
@@ -32,18 +32,18 @@ def create_draft(
     """Write the application, the draft and the charge, or return the draft of a retried request."""
     user = lock_user(session, user_id=user_id)
     posting = get_owned_row(session, Posting, user_id=user_id, row_id=request.posting_id)
-    if draft := find_draft_by_key(session, user_id=user_id, key=request.idempotency_key):
+    if draft := _find_draft_by_key(session, user_id=user_id, key=request.idempotency_key):
         application = session.get_one(Application, draft.application_id)
-        require_same_request(not draft.is_revision and application.posting_id == posting.id)
+        _require_same_request(not draft.is_revision and application.posting_id == posting.id)
         return draft
     if not (posting.title and posting.company):
         raise ConflictError("posting_incomplete", "The posting has no title or no company.")
-    require_draftable_account(session, settings, user=user)
+    _require_draftable_account(session, settings, user=user)
 
-    application = find_retryable_application(session, posting=posting) or Application(
+    application = _find_retryable_application(session, posting=posting) or Application(
         id=generate_id(), user_id=user_id, posting_id=posting.id
     )
-    draft = add_draft(
+    draft = _add_draft(
         session,
         settings,
         application=application,
@@ -62,8 +62,8 @@ def create_revision(
     user = lock_user(session, user_id=user_id)
     context = load_draft_context(session, user_id=user_id, draft_id=draft_id)
     application = context.application
-    if draft := find_draft_by_key(session, user_id=user_id, key=request.idempotency_key):
-        require_same_request(
+    if draft := _find_draft_by_key(session, user_id=user_id, key=request.idempotency_key):
+        _require_same_request(
             draft.application_id == application.id and draft.instruction == request.instruction
         )
         return draft
@@ -71,8 +71,8 @@ def create_revision(
         raise ConflictError("revision_used", "The application's one revision is used.")
     if not context.is_editable:
         raise ConflictError("draft_locked", "The draft is not ready, being revised or applied.")
-    require_draftable_account(session, settings, user=user)
-    return add_draft(
+    _require_draftable_account(session, settings, user=user)
+    return _add_draft(
         session,
         settings,
         application=application,
@@ -82,18 +82,18 @@ def create_revision(
     )
 
 
-def find_draft_by_key(session: Session, *, user_id: str, key: str) -> Draft | None:
+def _find_draft_by_key(session: Session, *, user_id: str, key: str) -> Draft | None:
     return session.scalar(select(Draft).filter_by(user_id=user_id, idempotency_key=key))
 
 
-def require_same_request(is_same_request: bool) -> None:
+def _require_same_request(is_same_request: bool) -> None:
     if not is_same_request:
         raise ConflictError(
             "idempotency_conflict", "idempotencyKey was used with other parameters."
         )
 
 
-def require_draftable_account(session: Session, settings: Settings, *, user: User) -> None:
+def _require_draftable_account(session: Session, settings: Settings, *, user: User) -> None:
     if not session.scalar(select(exists().where(Job.user_id == user.id, Job.confirmed))):
         raise ConflictError("no_confirmed_job", "A draft requires one confirmed job.")
     if user.consented_provider != settings.llm_provider_name:
@@ -102,14 +102,14 @@ def require_draftable_account(session: Session, settings: Settings, *, user: Use
         select(func.count()).where(
             Draft.user_id == user.id,
             Draft.status == DraftStatus.FAILED,
-            Draft.created_at > get_current_time() - FAILED_DRAFT_WINDOW,
+            Draft.created_at > get_current_time() - _FAILED_DRAFT_WINDOW,
         )
     ).scalar_one()
     if failed_count >= MAX_FAILED_DRAFT_COUNT * settings.rate_limit_multiplier:
-        raise RateLimitedError(int(FAILED_DRAFT_WINDOW.total_seconds()))
+        raise RateLimitedError(int(_FAILED_DRAFT_WINDOW.total_seconds()))
 
 
-def find_retryable_application(session: Session, *, posting: Posting) -> Application | None:
+def _find_retryable_application(session: Session, *, posting: Posting) -> Application | None:
     """Return the posting's application whose drafts all failed or were cancelled."""
     row = session.execute(
         select(Application, Draft.status)
@@ -128,7 +128,7 @@ def find_retryable_application(session: Session, *, posting: Posting) -> Applica
     return application
 
 
-def add_draft(
+def _add_draft(
     session: Session,
     settings: Settings,
     *,

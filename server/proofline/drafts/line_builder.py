@@ -6,7 +6,7 @@ from proofline.drafts.payloads import References
 from proofline.drafts.snapshot import Snapshot, SnapshotFact
 from proofline.models.drafts import ChangeType, Decision, DraftLine, Section
 
-MAX_SKILL_LINE_COUNT = 3
+_MAX_SKILL_LINE_COUNT = 3
 
 
 class LineBuilder:
@@ -28,7 +28,7 @@ class LineBuilder:
         summary = self._build_added_line(answer.summary, Section.SUMMARY)
         skill_lines = [
             self._build_added_line(line, Section.SKILLS)
-            for line in answer.skill_lines[:MAX_SKILL_LINE_COUNT]
+            for line in answer.skill_lines[:_MAX_SKILL_LINE_COUNT]
         ]
         return bullets + [line for line in (*additions, summary, *skill_lines) if line.new_text]
 

@@ -16,10 +16,10 @@ from proofline.models.applications import Application, Connection, OutreachNote
 from proofline.models.drafts import Section
 from proofline.models.postings import Posting
 
-NAME_ALLOWANCE_CHARACTERS = 6
+_NAME_ALLOWANCE_CHARACTERS = 6
 SLOTS = {Connection.ALUMNI: "[school]", Connection.FORMER_COLLEAGUE: "[employer]"}
 # These replace a model's note that is empty, lacks its slot or would not fit.
-STANDARD_NOTES = {
+_STANDARD_NOTES = {
     Connection.ALUMNI: "Hi [name], we both went to [school]. "
     "Could I ask for 15 minutes to hear about your work at {company}?",
     Connection.FORMER_COLLEAGUE: "Hi [name], we both worked at [employer]. "
@@ -39,7 +39,7 @@ def get_note_budgets(snapshot: Snapshot, *, school: str) -> dict[Connection, int
     }
     return {
         connection: MAX_NOTE_CHARACTERS
-        - NAME_ALLOWANCE_CHARACTERS
+        - _NAME_ALLOWANCE_CHARACTERS
         - max(0, *(len(filling) - len(slot) for filling in [slot, *fillings[connection]]))
         for connection, slot in SLOTS.items()
     }
@@ -49,7 +49,7 @@ def build_note(
     snapshot: Snapshot, *, connection: Connection, text: str, cited_ids: list[str], budget: int
 ) -> OutreachNote:
     if len(text) > budget or text.count(SLOTS[connection]) != 1:
-        text, cited_ids = STANDARD_NOTES[connection].format(company=snapshot.company), []
+        text, cited_ids = _STANDARD_NOTES[connection].format(company=snapshot.company), []
     note = OutreachNote(connection=connection, text=text, fact_ids=cited_ids, is_edited=False)
     note.findings = check_text(snapshot, text, kind=LineKind.outreach_note, cited_ids=cited_ids)
     return note

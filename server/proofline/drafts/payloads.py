@@ -32,7 +32,7 @@ def build_base_payload(snapshot: Snapshot, posting: Posting) -> dict[str, Any]:
     facts_by_entry: dict[str | None, list[dict[str, Any]]] = {}
     for fact in snapshot.facts:
         if not fact.is_motivation:
-            facts_by_entry.setdefault(fact.entry_id, []).append(describe_fact(fact, references))
+            facts_by_entry.setdefault(fact.entry_id, []).append(_describe_fact(fact, references))
     return {
         "posting": {
             "company": posting.company,
@@ -53,7 +53,7 @@ def build_base_payload(snapshot: Snapshot, posting: Posting) -> dict[str, Any]:
     }
 
 
-def describe_fact(fact: SnapshotFact, references: References) -> dict[str, Any]:
+def _describe_fact(fact: SnapshotFact, references: References) -> dict[str, Any]:
     return {"id": references.by_id[fact.id], "text": fact.text, "on_resume": fact.is_on_resume}
 
 

@@ -21,28 +21,28 @@ from proofline.runtime import AppRuntime, Runtime
 logger = structlog.get_logger()
 router = APIRouter()
 
-TOKEN_TIMEOUT_SECONDS = 10
-POLL_INTERVAL_SECONDS = 5
+_TOKEN_TIMEOUT_SECONDS = 10
+_POLL_INTERVAL_SECONDS = 5
 # A refusal closes the socket with this number plus the HTTP status.
-CLOSE_CODE_BASE = 4000
+_CLOSE_CODE_BASE = 4000
 
 
 class TokenMessage(ApiModel):
     token: str
 
 
-def get_channel_name(runtime: Runtime, draft_id: str) -> str:
+def _get_channel_name(runtime: Runtime, draft_id: str) -> str:
     return f"{runtime.settings.redis_key_prefix}draft:{draft_id}"
 
 
 def publish_progress(runtime: Runtime, *, draft_id: str) -> None:
     try:
-        runtime.redis.publish(get_channel_name(runtime, draft_id), "")
+        runtime.redis.publish(_get_channel_name(runtime, draft_id), "")
     except RedisError:
         logger.warning("progress_not_published")
 
 
-def load_progress(runtime: Runtime, token: str, draft_id: str) -> DraftProgress:
+def _load_progress(runtime: Runtime, token: str, draft_id: str) -> DraftProgress:
     user_id = authenticate_token(runtime, token)
     with runtime.sessions() as session:
         row = session.execute(
@@ -53,27 +53,27 @@ def load_progress(runtime: Runtime, token: str, draft_id: str) -> DraftProgress:
     return DraftProgress.model_validate(row)
 
 
-async def receive_token(websocket: WebSocket) -> str:
+async def _receive_token(websocket: WebSocket) -> str:
     try:
-        async with asyncio.timeout(TOKEN_TIMEOUT_SECONDS):
+        async with asyncio.timeout(_TOKEN_TIMEOUT_SECONDS):
             message = await websocket.receive()
         return TokenMessage.model_validate_json(message.get("text") or "").token
     except (TimeoutError, ValidationError) as error:
         raise UnauthorizedError from error
 
 
-async def wait_for_disconnect(websocket: WebSocket) -> None:
+async def _wait_for_disconnect(websocket: WebSocket) -> None:
     while (await websocket.receive())["type"] != "websocket.disconnect":
         pass
 
 
-async def send_progress_until_disconnect(
+async def _send_progress_until_disconnect(
     websocket: WebSocket, runtime: Runtime, draft_id: str
 ) -> None:
     """A closed socket must end its handler, which the server's shutdown waits for."""
-    token = await receive_token(websocket)
-    sender = asyncio.create_task(send_progress(websocket, runtime, token, draft_id))
-    watcher = asyncio.create_task(wait_for_disconnect(websocket))
+    token = await _receive_token(websocket)
+    sender = asyncio.create_task(_send_progress(websocket, runtime, token, draft_id))
+    watcher = asyncio.create_task(_wait_for_disconnect(websocket))
     try:
         finished, _ = await asyncio.wait([sender, watcher], return_when=asyncio.FIRST_COMPLETED)
         finished.pop().result()
@@ -82,17 +82,17 @@ async def send_progress_until_disconnect(
         watcher.cancel()
 
 
-async def send_progress(websocket: WebSocket, runtime: Runtime, token: str, draft_id: str) -> None:
+async def _send_progress(websocket: WebSocket, runtime: Runtime, token: str, draft_id: str) -> None:
     async with (
         redis.asyncio.Redis.from_url(runtime.settings.redis_url) as client,
         client.pubsub() as subscription,
     ):
-        await subscription.subscribe(get_channel_name(runtime, draft_id))
+        await subscription.subscribe(_get_channel_name(runtime, draft_id))
         sent_progress = None
         while sent_progress is None or sent_progress.status in ACTIVE_STATUSES:
             # The first message confirms the subscription, so no later change is missed.
-            await subscription.get_message(timeout=POLL_INTERVAL_SECONDS)
-            progress = await run_in_threadpool(load_progress, runtime, token, draft_id)
+            await subscription.get_message(timeout=_POLL_INTERVAL_SECONDS)
+            progress = await run_in_threadpool(_load_progress, runtime, token, draft_id)
             if progress != sent_progress:
                 await websocket.send_text(progress.model_dump_json())
                 sent_progress = progress
@@ -103,11 +103,11 @@ async def stream_progress(websocket: WebSocket, runtime: AppRuntime, draft_id: s
     await websocket.accept()
     close_code = 1000
     try:
-        await send_progress_until_disconnect(websocket, runtime, draft_id)
+        await _send_progress_until_disconnect(websocket, runtime, draft_id)
     except ApiError as error:
-        close_code = CLOSE_CODE_BASE + error.status_code
+        close_code = _CLOSE_CODE_BASE + error.status_code
     except RedisError:
-        close_code = CLOSE_CODE_BASE + 503
+        close_code = _CLOSE_CODE_BASE + 503
     except WebSocketDisconnect:
         return
     # Closing raises if the client has already gone.

@@ -41,10 +41,10 @@ def recheck_drafts(session: Session, *, user_id: str, posting_id: str | None = N
         if current.restrict_to_ids(previous.used_ids) != previous:
             changes.append((context, current))
     if changes:
-        apply_snapshots(session, changes)
+        _apply_snapshots(session, changes)
 
 
-def apply_snapshots(session: Session, changes: list[tuple[DraftContext, Snapshot]]) -> None:
+def _apply_snapshots(session: Session, changes: list[tuple[DraftContext, Snapshot]]) -> None:
     """Load the lines and notes of all the changed drafts with two queries."""
     lines: dict[str, list[DraftLine]] = {context.draft.id: context.lines for context, _ in changes}
     for line in session.scalars(select(DraftLine).where(DraftLine.draft_id.in_(lines))):
@@ -54,24 +54,24 @@ def apply_snapshots(session: Session, changes: list[tuple[DraftContext, Snapshot
         notes[note.application_id].append(note)
     for context, current in changes:
         for note in notes[context.application.id]:
-            if note.is_edited or has_changed(context.snapshot, current, cited_ids=note.fact_ids):
+            if note.is_edited or _has_changed(context.snapshot, current, cited_ids=note.fact_ids):
                 note.findings = check_note_text(current, note, text=note.text)
-        apply_snapshot(context, current.restrict_to_ids(context.snapshot.used_ids))
+        _apply_snapshot(context, current.restrict_to_ids(context.snapshot.used_ids))
 
 
-def apply_snapshot(context: DraftContext, current: Snapshot) -> None:
+def _apply_snapshot(context: DraftContext, current: Snapshot) -> None:
     for line in context.lines:
-        relocate_line(current, line)
-        if is_outdated(context.snapshot, current, line):
-            recheck_line(current, line)
+        _relocate_line(current, line)
+        if _is_outdated(context.snapshot, current, line):
+            _recheck_line(current, line)
         elif line.edited_text:
             # An edit may rest on facts that its line does not cite.
-            recheck_edit(current, line)
+            _recheck_edit(current, line)
     context.set_snapshot(current)
     refresh_review_state(context)
 
 
-def relocate_line(snapshot: Snapshot, line: DraftLine) -> None:
+def _relocate_line(snapshot: Snapshot, line: DraftLine) -> None:
     """Follow a fact that moved to another entry, and a job whose kind changed."""
     if fact := snapshot.facts_by_id.get(line.original_fact_id or ""):
         line.entry_id = fact.entry_id
@@ -79,7 +79,7 @@ def relocate_line(snapshot: Snapshot, line: DraftLine) -> None:
         line.section = snapshot.get_section(line.entry_id)
 
 
-def has_changed(previous: Snapshot, current: Snapshot, *, cited_ids: list[str]) -> bool:
+def _has_changed(previous: Snapshot, current: Snapshot, *, cited_ids: list[str]) -> bool:
     """Return whether the cited facts, their headings or the posting's names differ."""
     previous_inputs, current_inputs = (
         (resolve_citations(snapshot, cited_ids), snapshot.company, snapshot.role_title)
@@ -88,9 +88,9 @@ def has_changed(previous: Snapshot, current: Snapshot, *, cited_ids: list[str]) 
     return previous_inputs != current_inputs
 
 
-def is_outdated(previous: Snapshot, current: Snapshot, line: DraftLine) -> bool:
+def _is_outdated(previous: Snapshot, current: Snapshot, line: DraftLine) -> bool:
     """A verdict that cleared `line` survives a new heading, unless the rules see a difference."""
-    if not has_changed(previous, current, cited_ids=line.fact_ids):
+    if not _has_changed(previous, current, cited_ids=line.fact_ids):
         return False
     previous_texts, current_texts = (
         [citation.text for citation in resolve_citations(snapshot, line.fact_ids)]
@@ -101,7 +101,7 @@ def is_outdated(previous: Snapshot, current: Snapshot, line: DraftLine) -> bool:
     return check_new_text(previous, line) != check_new_text(current, line)
 
 
-def recheck_line(snapshot: Snapshot, line: DraftLine) -> None:
+def _recheck_line(snapshot: Snapshot, line: DraftLine) -> None:
     if line.original_fact_id:
         fact = snapshot.facts_by_id.get(line.original_fact_id)
         line.original_text = fact.text if fact else None
@@ -110,12 +110,12 @@ def recheck_line(snapshot: Snapshot, line: DraftLine) -> None:
     accepted_findings = get_current_findings(line)
     line.findings = check_new_text(snapshot, line)
     if line.decision == Decision.EDITED:
-        recheck_edit(snapshot, line)
+        _recheck_edit(snapshot, line)
     elif line.decision == Decision.APPROVED and line.findings not in ([], accepted_findings):
         line.decision, line.is_confirmed = Decision.PENDING, False
 
 
-def recheck_edit(snapshot: Snapshot, line: DraftLine) -> None:
+def _recheck_edit(snapshot: Snapshot, line: DraftLine) -> None:
     findings = check_edited_text(snapshot, line)
     if findings != line.edit_findings:
         line.edit_findings, line.is_confirmed = findings, False

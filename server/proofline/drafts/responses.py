@@ -11,7 +11,7 @@ from proofline.models.drafts import DraftLine, DraftStatus, Section
 def build_draft_response(context: DraftContext) -> DraftResponse:
     draft, application = context.draft, context.application
     is_ready = draft.status == DraftStatus.READY
-    lines = [build_line_response(line) for line in context.lines]
+    lines = [_build_line_response(line) for line in context.lines]
     return DraftResponse(
         id=draft.id,
         application_id=application.id,
@@ -29,7 +29,7 @@ def build_draft_response(context: DraftContext) -> DraftResponse:
         can_revise=context.is_editable and application.revisions_used < MAX_REVISION_COUNT,
         resume_lines=[line for line in lines if line.section != Section.LETTER],
         cover_letter_lines=[line for line in lines if line.section == Section.LETTER],
-        facts=list_cited_facts(context.snapshot, context.lines) if is_ready else [],
+        facts=_list_cited_facts(context.snapshot, context.lines) if is_ready else [],
         documents=(
             build_documents(context.snapshot, context.lines, draft.letter_date)
             if is_ready
@@ -38,7 +38,7 @@ def build_draft_response(context: DraftContext) -> DraftResponse:
     )
 
 
-def build_line_response(line: DraftLine) -> DraftLineResponse:
+def _build_line_response(line: DraftLine) -> DraftLineResponse:
     findings = get_current_findings(line)
     return DraftLineResponse(
         id=line.id,
@@ -57,7 +57,7 @@ def build_line_response(line: DraftLine) -> DraftLineResponse:
     )
 
 
-def list_cited_facts(snapshot: Snapshot, lines: list[DraftLine]) -> list[CitedFactResponse]:
+def _list_cited_facts(snapshot: Snapshot, lines: list[DraftLine]) -> list[CitedFactResponse]:
     cited_ids = {fact_id for line in lines for fact_id in line.fact_ids}
     headings = [
         CitedFactResponse(id=entry.id, text=entry.title, origin=entry.organization)

@@ -59,7 +59,7 @@ def store_result(
     for sort_index, line in enumerate(lines):
         line.user_id, line.draft_id, line.sort_index = user_id, draft_id, sort_index
     session.add_all(lines)
-    store_notes(session, application=application, notes=written.notes)
+    _store_notes(session, application=application, notes=written.notes)
 
     draft.status = DraftStatus.READY
     application.ready_draft_id = draft.id
@@ -70,7 +70,7 @@ def store_result(
     recheck_drafts(session, user_id=user_id, posting_id=application.posting_id)
 
 
-def store_notes(session: Session, *, application: Application, notes: list[OutreachNote]) -> None:
+def _store_notes(session: Session, *, application: Application, notes: list[OutreachNote]) -> None:
     stored_notes = session.scalars(select(OutreachNote).filter_by(application_id=application.id))
     stored_by_connection = {note.connection: note for note in stored_notes}
     for note in notes:

@@ -35,16 +35,16 @@ def decide_line(
     line.edited_text = decision.edited_text
     line.edit_findings = check_edited_text(context.snapshot, line)
     if line.edit_findings:
-        add_new_facts_to_snapshot(session, context)
+        _add_new_facts_to_snapshot(session, context)
         line.edit_findings = check_edited_text(context.snapshot, line)
     if decision.save_as_fact and line.edit_findings:
-        save_edit_as_fact(session, context, line)
+        _save_edit_as_fact(session, context, line)
     is_accepted = line.decision in (Decision.APPROVED, Decision.EDITED)
     line.is_confirmed = is_accepted and decision.is_confirmed and bool(get_current_findings(line))
     refresh_review_state(context)
 
 
-def add_new_facts_to_snapshot(session: Session, context: DraftContext) -> None:
+def _add_new_facts_to_snapshot(session: Session, context: DraftContext) -> None:
     """Let facts that were confirmed after drafting support an edit. They add no line or entry."""
     fact_base = load_fact_base(session, user_id=context.draft.user_id)
     current = create_snapshot(fact_base, context.posting)
@@ -54,7 +54,7 @@ def add_new_facts_to_snapshot(session: Session, context: DraftContext) -> None:
     context.set_snapshot(current.restrict_to_ids(used_ids))
 
 
-def save_edit_as_fact(session: Session, context: DraftContext, line: DraftLine) -> None:
+def _save_edit_as_fact(session: Session, context: DraftContext, line: DraftLine) -> None:
     is_education = line.section == Section.EDUCATION
     entry_id = line.entry_id if line.entry_id in context.snapshot.entries_by_id else None
     fact = add_evidence_fact(
@@ -64,7 +64,7 @@ def save_edit_as_fact(session: Session, context: DraftContext, line: DraftLine) 
         job_id=None if is_education else entry_id,
         education_id=entry_id if is_education else None,
     )
-    add_new_facts_to_snapshot(session, context)
+    _add_new_facts_to_snapshot(session, context)
     line.fact_ids = [*line.fact_ids, fact.id]
     line.edit_findings = []
 

@@ -10,7 +10,7 @@ from proofline.models.drafts import Section
 from proofline.models.facts import Education, Job, JobKind
 from proofline.models.postings import Posting
 
-MAX_POSTING_TEXT_CHARACTERS = 8_000
+_MAX_POSTING_TEXT_CHARACTERS = 8_000
 
 
 class SnapshotEntry(BaseModel):
@@ -119,7 +119,7 @@ def create_snapshot(fact_base: FactBase, posting: Posting) -> Snapshot:
         company=posting.company,
         role_title=posting.title,
         keywords=posting.keywords,
-        posting_text=posting.description[:MAX_POSTING_TEXT_CHARACTERS],
+        posting_text=posting.description[:_MAX_POSTING_TEXT_CHARACTERS],
         entries=entries,
         facts=facts,
         used_ids=[entry.id for entry in entries] + [fact.id for fact in facts],

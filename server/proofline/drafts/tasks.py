@@ -19,13 +19,13 @@ from proofline.runtime import Runtime
 logger = structlog.get_logger()
 
 # Raised when the account or the application was deleted while its draft was active.
-DELETION_ERRORS = (UnauthorizedError, NotFoundError)
+_DELETION_ERRORS = (UnauthorizedError, NotFoundError)
 
 
 def run_draft(runtime: Runtime, user_id: str, draft_id: str) -> None:
     try:
         generate_draft(runtime, user_id=user_id, draft_id=draft_id)
-    except DELETION_ERRORS:
+    except _DELETION_ERRORS:
         logger.info("draft_discarded")
     except (ModelError, TimeoutError) as error:
         logger.warning("draft_failed", cause=repr(error))
@@ -57,7 +57,7 @@ def generate_draft(runtime: Runtime, *, user_id: str, draft_id: str) -> None:
 
 
 def fail_draft(runtime: Runtime, *, user_id: str, draft_id: str) -> None:
-    with suppress(*DELETION_ERRORS), runtime.sessions.begin() as session:
+    with suppress(*_DELETION_ERRORS), runtime.sessions.begin() as session:
         draft = lock_draft(session, user_id=user_id, draft_id=draft_id)
         end_draft(session, draft, status=DraftStatus.FAILED)
     publish_progress(runtime, draft_id=draft_id)

@@ -29,7 +29,7 @@ def select_verifiable(lines: list[DraftLine], notes: list[OutreachNote]) -> list
     ]
 
 
-def get_written_text(item: Verifiable) -> str:
+def _get_written_text(item: Verifiable) -> str:
     return item.new_text if isinstance(item, DraftLine) else item.text
 
 
@@ -39,7 +39,7 @@ def build_verification_payload(snapshot: Snapshot, items: list[Verifiable]) -> d
             {
                 "line": number,
                 "kind": item.section if isinstance(item, DraftLine) else "note",
-                "text": get_written_text(item),
+                "text": _get_written_text(item),
                 "facts": [
                     {name: value for name, value in asdict(citation).items() if value}
                     for citation in resolve_citations(snapshot, item.fact_ids)
@@ -55,11 +55,13 @@ def apply_verdicts(snapshot: Snapshot, items: list[Verifiable], answer: Verifica
     verdicts = {verdict.line: verdict for verdict in answer.verdicts}
     for number, item in enumerate(items, 1):
         if verdict := verdicts.get(number):
-            item.findings = [] if verdict.is_supported else [build_finding(snapshot, item, verdict)]
+            item.findings = (
+                [] if verdict.is_supported else [_build_finding(snapshot, item, verdict)]
+            )
 
 
-def build_finding(snapshot: Snapshot, item: Verifiable, verdict: Verdict) -> StoredFinding:
-    text, span = get_written_text(item), verdict.unsupported_text
+def _build_finding(snapshot: Snapshot, item: Verifiable, verdict: Verdict) -> StoredFinding:
+    text, span = _get_written_text(item), verdict.unsupported_text
     # If a cited fact has the quoted words, the fault is in how the whole line uses them.
     if not span or span not in text or is_cited_verbatim(snapshot, span, cited_ids=item.fact_ids):
         span = text

@@ -20,11 +20,11 @@ from proofline.models.drafts import Section
 
 DocumentKind = Literal["resume", "letter"]
 
-FILE_NAME_SUFFIXES = {"resume": "Resume", "letter": "Cover_Letter"}
+_FILE_NAME_SUFFIXES = {"resume": "Resume", "letter": "Cover_Letter"}
 # A short lead-in such as "Languages:".
-LABEL = re.compile(r"[^:]{2,32}:(?= )")
+_LABEL = re.compile(r"[^:]{2,32}:(?= )")
 # XML cannot hold most of these, and Word would print the others as tabs and line breaks.
-CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\ufffe\uffff]+")
+_CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\ufffe\uffff]+")
 
 
 class WordFile(NamedTuple):
@@ -57,10 +57,10 @@ def build_word_file(
         for section in documents.resumes[layout].sections:
             writer.write_section(section)
 
-    base_name = f"{documents.file_name_stem}_{FILE_NAME_SUFFIXES[kind]}"
+    base_name = f"{documents.file_name_stem}_{_FILE_NAME_SUFFIXES[kind]}"
     properties = writer.document.core_properties
     properties.title = base_name.replace("_", " ")
-    properties.author = clean_text(documents.header.full_name)
+    properties.author = _clean_text(documents.header.full_name)
     properties.comments = ""
     properties.created = properties.modified = datetime.now(UTC)
     output = BytesIO()
@@ -68,8 +68,8 @@ def build_word_file(
     return WordFile(f"{base_name}.docx", output.getvalue())
 
 
-def clean_text(text: str) -> str:
-    return CONTROL_CHARACTERS.sub(" ", text)
+def _clean_text(text: str) -> str:
+    return _CONTROL_CHARACTERS.sub(" ", text)
 
 
 class WordWriter:
@@ -85,11 +85,11 @@ class WordWriter:
         styles.apply_styles(self.document, layout, page_style)
 
     def get_texts(self, line_ids: list[str]) -> list[str]:
-        return [clean_text(text) for line_id in line_ids if (text := self.final_texts[line_id])]
+        return [_clean_text(text) for line_id in line_ids if (text := self.final_texts[line_id])]
 
     def write_paragraph(self, text: str, style: str) -> None:
         if text:
-            self.document.add_paragraph(clean_text(text), style)
+            self.document.add_paragraph(_clean_text(text), style)
 
     def write_header(self, header: DocumentHeader) -> None:
         self.write_paragraph(header.full_name, styles.NAME_STYLE)
@@ -116,7 +116,7 @@ class WordWriter:
 
     def write_labelled_bullet(self, text: str) -> None:
         paragraph = self.document.add_paragraph(style=styles.BULLET_STYLE)
-        label = LABEL.match(text)
+        label = _LABEL.match(text)
         if label:
             paragraph.add_run(label.group(), "Strong")
         paragraph.add_run(text[label.end() :] if label else text)
@@ -147,6 +147,6 @@ class WordWriter:
         for index, row in enumerate(row for row in rows if row.text or row.detail):
             style = styles.ENTRY_DETAIL_STYLE if index else styles.ENTRY_STYLE
             paragraph = self.document.add_paragraph(style=style)
-            paragraph.add_run(clean_text(row.text), row.character_style)
+            paragraph.add_run(_clean_text(row.text), row.character_style)
             if row.detail:
-                paragraph.add_run(f"\t{clean_text(row.detail)}")
+                paragraph.add_run(f"\t{_clean_text(row.detail)}")

@@ -12,7 +12,7 @@ from proofline.drafts.word_export import DocumentKind, build_word_file
 from proofline.drafts.word_styles import PageStyle
 from proofline.runtime import AppRuntime
 
-WORD_MIME_TYPE = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
+_WORD_MIME_TYPE = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
 
 router = APIRouter(tags=["drafts"])
 
@@ -48,6 +48,6 @@ def export_word_document(
     )
     return WordExportResponse(
         file_name=word_file.name,
-        mime_type=WORD_MIME_TYPE,
+        mime_type=_WORD_MIME_TYPE,
         base64=b64encode(word_file.content).decode(),
     )

@@ -14,10 +14,10 @@ from pydantic import Field
 from proofline.core.schemas import ApiModel
 from proofline.models.applications import Layout
 
-PAGE_WIDTH_POINTS = 612
-PAGE_HEIGHT_POINTS = 792
+_PAGE_WIDTH_POINTS = 612
+_PAGE_HEIGHT_POINTS = 792
 # Word breaks a few lines differently from a browser, so smaller gaps keep the page count.
-GAP_FACTOR = 0.8
+_GAP_FACTOR = 0.8
 
 NAME_STYLE = "Title"
 HEADING_STYLE = "Heading 1"
@@ -62,7 +62,7 @@ WORD_LAYOUTS = {
 
 def apply_styles(document: Document, layout: WordLayout, page: PageStyle) -> None:
     section = document.sections[0]
-    section.page_width, section.page_height = Pt(PAGE_WIDTH_POINTS), Pt(PAGE_HEIGHT_POINTS)
+    section.page_width, section.page_height = Pt(_PAGE_WIDTH_POINTS), Pt(_PAGE_HEIGHT_POINTS)
     section.left_margin = section.right_margin = Pt(page.margin_points)
     section.top_margin = section.bottom_margin = Pt(page.margin_points)
 
@@ -72,20 +72,20 @@ def apply_styles(document: Document, layout: WordLayout, page: PageStyle) -> Non
     normal.paragraph_format.line_spacing = Pt(page.line_height)
     normal.paragraph_format.space_after = Pt(0)
 
-    define_header_styles(document, layout)
-    define_heading_style(document, layout, page)
-    define_entry_styles(document, layout, page)
-    define_style(document, TEXT_STYLE).paragraph_format.space_before = scale_gap(page, 7)
-    bullet_format = define_style(document, BULLET_STYLE).paragraph_format
+    _define_header_styles(document, layout)
+    _define_heading_style(document, layout, page)
+    _define_entry_styles(document, layout, page)
+    _define_style(document, TEXT_STYLE).paragraph_format.space_before = _scale_gap(page, 7)
+    bullet_format = _define_style(document, BULLET_STYLE).paragraph_format
     bullet_format.left_indent, bullet_format.first_line_indent = Pt(13), Pt(-10)
-    bullet_format.space_before = scale_gap(page, 0.7)
+    bullet_format.space_before = _scale_gap(page, 0.7)
 
 
-def scale_gap(page: PageStyle, points: float) -> Pt:
-    return Pt(points * page.spacing * GAP_FACTOR)
+def _scale_gap(page: PageStyle, points: float) -> Pt:
+    return Pt(points * page.spacing * _GAP_FACTOR)
 
 
-def define_style(document: Document, name: str) -> ParagraphStyle:
+def _define_style(document: Document, name: str) -> ParagraphStyle:
     """Return the style `name` without the template's formatting, except numbering and outline."""
     styles = document.styles
     style = styles[name] if name in styles else styles.add_style(name, WD_STYLE_TYPE.PARAGRAPH)
@@ -96,8 +96,8 @@ def define_style(document: Document, name: str) -> ParagraphStyle:
     return style
 
 
-def define_header_styles(document: Document, layout: WordLayout) -> None:
-    name, contact = define_style(document, NAME_STYLE), define_style(document, CONTACT_STYLE)
+def _define_header_styles(document: Document, layout: WordLayout) -> None:
+    name, contact = _define_style(document, NAME_STYLE), _define_style(document, CONTACT_STYLE)
     name.font.size = Pt(layout.name_size)
     name.font.bold = True
     name.font.all_caps = layout.has_capitals
@@ -110,21 +110,21 @@ def define_header_styles(document: Document, layout: WordLayout) -> None:
         contact.paragraph_format.alignment = WD_ALIGN_PARAGRAPH.CENTER
 
 
-def define_heading_style(document: Document, layout: WordLayout, page: PageStyle) -> None:
-    heading = define_style(document, HEADING_STYLE)
+def _define_heading_style(document: Document, layout: WordLayout, page: PageStyle) -> None:
+    heading = _define_style(document, HEADING_STYLE)
     heading.font.bold = True
     heading.font.color.rgb = RGBColor.from_string(layout.accent_color)
     if layout.has_ruled_headings:
         heading.font.all_caps = True
-        add_bottom_border(heading, layout.accent_color)
+        _add_bottom_border(heading, layout.accent_color)
     else:
         heading.font.size = Pt(round(page.font_size * 1.2))
         heading.paragraph_format.line_spacing = Pt(max(page.line_height, page.font_size * 1.35))
     heading.paragraph_format.keep_with_next = True
-    heading.paragraph_format.space_before = scale_gap(page, 9)
+    heading.paragraph_format.space_before = _scale_gap(page, 9)
 
 
-def add_bottom_border(style: ParagraphStyle, color: str) -> None:
+def _add_bottom_border(style: ParagraphStyle, color: str) -> None:
     """python-docx has no API for paragraph borders. `w:sz` is in eighths of a point."""
     attributes = {"w:val": "single", "w:sz": "6", "w:space": "1", "w:color": color}
     borders = OxmlElement("w:pBdr")
@@ -132,12 +132,12 @@ def add_bottom_border(style: ParagraphStyle, color: str) -> None:
     style.element.get_or_add_pPr().insert(0, borders)
 
 
-def define_entry_styles(document: Document, layout: WordLayout, page: PageStyle) -> None:
-    text_width = Pt(PAGE_WIDTH_POINTS - 2 * page.margin_points)
+def _define_entry_styles(document: Document, layout: WordLayout, page: PageStyle) -> None:
+    text_width = Pt(_PAGE_WIDTH_POINTS - 2 * page.margin_points)
     for name, gap_points in ((ENTRY_STYLE, 5), (ENTRY_DETAIL_STYLE, 0)):
-        paragraph_format = define_style(document, name).paragraph_format
+        paragraph_format = _define_style(document, name).paragraph_format
         paragraph_format.tab_stops.add_tab_stop(text_width, WD_TAB_ALIGNMENT.RIGHT)
-        paragraph_format.space_before = scale_gap(page, gap_points)
+        paragraph_format.space_before = _scale_gap(page, gap_points)
         paragraph_format.keep_with_next = True
 
     organization = document.styles.add_style(ORGANIZATION_STYLE, WD_STYLE_TYPE.CHARACTER).font

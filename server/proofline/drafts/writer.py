@@ -22,7 +22,7 @@ from proofline.models.postings import Posting
 logger = structlog.get_logger()
 
 # Verification ends this long before the deadline, so that the draft can still be stored.
-STORAGE_MARGIN = timedelta(seconds=3)
+_STORAGE_MARGIN = timedelta(seconds=3)
 
 
 @dataclass(frozen=True)
@@ -43,12 +43,12 @@ class WrittenDraft:
 
 
 @cache
-def load_prompt(*names: str) -> str:
+def _load_prompt(*names: str) -> str:
     directory = files("proofline.drafts") / "prompts"
     return "\n".join((directory / f"{name}.md").read_text(encoding="utf-8") for name in names)
 
 
-def create_timeout(deadline_at: datetime) -> asyncio.Timeout:
+def _create_timeout(deadline_at: datetime) -> asyncio.Timeout:
     return asyncio.timeout((deadline_at - get_current_time()).total_seconds())
 
 
@@ -73,23 +73,23 @@ async def write_documents(llm: LlmClient, draft_input: DraftInput) -> WrittenDra
                 ],
             )
 
-    async with create_timeout(draft_input.deadline_at):
+    async with _create_timeout(draft_input.deadline_at):
         resume, letter = await asyncio.gather(
             llm.request_answer(
-                instructions=load_prompt("evidence", "resume", *revision_prompts),
+                instructions=_load_prompt("evidence", "resume", *revision_prompts),
                 payload=resume_payload,
                 answer_type=ResumeAnswer,
             ),
             llm.request_answer(
-                instructions=load_prompt("evidence", "letter", *revision_prompts),
+                instructions=_load_prompt("evidence", "letter", *revision_prompts),
                 payload=letter_payload,
                 answer_type=LetterAnswer,
             ),
         )
-    return build_written_draft(draft_input, resume, letter)
+    return _build_written_draft(draft_input, resume, letter)
 
 
-def build_written_draft(
+def _build_written_draft(
     draft_input: DraftInput, resume: ResumeAnswer, letter: LetterAnswer
 ) -> WrittenDraft:
     snapshot = draft_input.snapshot
@@ -120,9 +120,9 @@ async def verify_documents(llm: LlmClient, draft_input: DraftInput, written: Wri
     """Run round two. If it fails, uncertain findings stay flagged and the draft still arrives."""
     items = verification.select_verifiable(written.lines, written.notes)
     try:
-        async with create_timeout(draft_input.deadline_at - STORAGE_MARGIN):
+        async with _create_timeout(draft_input.deadline_at - _STORAGE_MARGIN):
             answer = await llm.request_answer(
-                instructions=load_prompt("verification"),
+                instructions=_load_prompt("verification"),
                 payload=verification.build_verification_payload(draft_input.snapshot, items),
                 answer_type=VerificationAnswer,
             )

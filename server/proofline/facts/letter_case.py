@@ -11,16 +11,16 @@ from proofline.analysis.resumes.models import ParsedEducation, ParsedJob, Parsed
 
 ParsedEntry = TypeVar("ParsedEntry", ParsedJob, ParsedEducation)
 
-WORD_LISTS = tomllib.loads((Path(__file__).parent / "data/letter_case.toml").read_text("utf-8"))
-SPELLINGS: dict[str, str] = {word.upper(): word for word in WORD_LISTS["spellings"]}
-SHORT_WORDS = frozenset(word.upper() for word in WORD_LISTS["short_words"])
-MINOR_WORDS = frozenset(word.upper() for word in WORD_LISTS["minor_words"])
-MAX_ACRONYM_LENGTH = 3
+_WORD_LISTS = tomllib.loads((Path(__file__).parent / "data/letter_case.toml").read_text("utf-8"))
+SPELLINGS: dict[str, str] = {word.upper(): word for word in _WORD_LISTS["spellings"]}
+_SHORT_WORDS = frozenset(word.upper() for word in _WORD_LISTS["short_words"])
+_MINOR_WORDS = frozenset(word.upper() for word in _WORD_LISTS["minor_words"])
+_MAX_ACRONYM_LENGTH = 3
 
 WORD = re.compile(r"\w+(?:[&'\u2019.]\w+)*")
-PLAIN_WORD = re.compile(r"[^\W\d]+(?:['\u2019][^\W\d]+)?")
-VOWEL = re.compile(r"[AEIOUY]|[^\x00-\x7f]")
-LETTER_AFTER_PREFIX = re.compile(r"(?<=^Mc)\w|(?<=^[DLO]['\u2019])\w")
+_PLAIN_WORD = re.compile(r"[^\W\d]+(?:['\u2019][^\W\d]+)?")
+_VOWEL = re.compile(r"[AEIOUY]|[^\x00-\x7f]")
+_LETTER_AFTER_PREFIX = re.compile(r"(?<=^Mc)\w|(?<=^[DLO]['\u2019])\w")
 
 
 def restore_resume_case(resume: ParsedResume) -> ParsedResume:
@@ -55,16 +55,16 @@ def restore_name_case(name: str) -> str:
 def _restore_word_case(match: re.Match[str]) -> str:
     word = match[0]
     is_inner_word = match.start() > 0 and match.end() < len(match.string)
-    if word in MINOR_WORDS and is_inner_word and match.string[match.end()].isspace():
+    if word in _MINOR_WORDS and is_inner_word and match.string[match.end()].isspace():
         return word.lower()
-    is_known_word = word in SPELLINGS or word in SHORT_WORDS
-    is_acronym = len(word) <= MAX_ACRONYM_LENGTH or not VOWEL.search(word)
+    is_known_word = word in SPELLINGS or word in _SHORT_WORDS
+    is_acronym = len(word) <= _MAX_ACRONYM_LENGTH or not _VOWEL.search(word)
     return word if is_acronym and not is_known_word else _capitalize_word(word)
 
 
 def _capitalize_word(word: str) -> str:
     if word in SPELLINGS:
         return SPELLINGS[word]
-    if not PLAIN_WORD.fullmatch(word):
+    if not _PLAIN_WORD.fullmatch(word):
         return word
-    return LETTER_AFTER_PREFIX.sub(lambda match: match[0].upper(), word.capitalize())
+    return _LETTER_AFTER_PREFIX.sub(lambda match: match[0].upper(), word.capitalize())

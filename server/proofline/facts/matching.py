@@ -9,12 +9,12 @@ from proofline.facts.schemas import ResumeDifference
 from proofline.models.facts import Education, Job
 
 # Symbols such as % and + are kept because they change a claim's meaning.
-COMPARED_TOKEN = re.compile(r"\d+(?:\.\d+)?|[^\W\d]+|[%$€£+#]")
+_COMPARED_TOKEN = re.compile(r"\d+(?:\.\d+)?|[^\W\d]+|[%$€£+#]")
 
 
 def build_comparison_key(text: str) -> str:
     """Ignore the case, spacing and punctuation that differ between exports of one resume."""
-    return " ".join(COMPARED_TOKEN.findall(unicodedata.normalize("NFKC", text).casefold()))
+    return " ".join(_COMPARED_TOKEN.findall(unicodedata.normalize("NFKC", text).casefold()))
 
 
 def _get_heading(entry: Job | Education) -> tuple[str, str]:

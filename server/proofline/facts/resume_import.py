@@ -26,7 +26,7 @@ from proofline.facts.schemas import MAX_LINKS, ResumeDifference, ResumeImportRes
 from proofline.models.base import generate_id
 from proofline.models.facts import Education, Fact, FactSource, Job, JobKind, Profile
 
-CONTACT_FIELDS = ("full_name", "email", "phone", "city")
+_CONTACT_FIELDS = ("full_name", "email", "phone", "city")
 
 
 def import_resume(session: Session, *, user_id: str, resume: ParsedResume) -> ResumeImportResponse:
@@ -86,7 +86,7 @@ class _ResumeImporter:
         """Fill the empty fields of an unconfirmed profile. Any other new value is a difference."""
         profile = self.saved.profile or Profile(user_id=self.user_id, links=[])
         self.session.add(profile)
-        for name in CONTACT_FIELDS:
+        for name in _CONTACT_FIELDS:
             value = self.limit_field(getattr(contact, name))
             saved_value = getattr(profile, name) or ""
             if not saved_value and not profile.confirmed:

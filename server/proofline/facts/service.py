@@ -17,7 +17,7 @@ from proofline.facts.fact_base import (
 from proofline.facts.schemas import EntryCard, FactBaseUpdate, FactItem, ProfileCard
 from proofline.models.facts import Education, Fact, Job, Profile
 
-ROW_MODELS = (Job, Education, Fact)
+_ROW_MODELS = (Job, Education, Fact)
 
 
 def apply_fact_base_update(session: Session, *, user_id: str, update: FactBaseUpdate) -> FactBase:
@@ -41,7 +41,7 @@ def apply_fact_base_update(session: Session, *, user_id: str, update: FactBaseUp
     _reorder_rows(fact_base, ordered_ids=update.ordered_ids)
     session.flush()
     if update.deleted_ids:
-        for model in ROW_MODELS:
+        for model in _ROW_MODELS:
             session.execute(
                 delete(model).where(model.user_id == user_id, model.id.in_(update.deleted_ids))
             )
@@ -102,7 +102,7 @@ def _list_saved_ids(update: FactBaseUpdate) -> list[str]:
 def _reject_foreign_ids(session: Session, *, user_id: str, row_ids: Collection[str]) -> None:
     queries = [
         select(model.id).where(model.id.in_(row_ids), model.user_id != user_id)
-        for model in ROW_MODELS
+        for model in _ROW_MODELS
     ]
     if session.scalar(union_all(*queries)):
         raise NotFoundError("job, education entry or fact")

@@ -13,10 +13,10 @@ from pydantic import BaseModel, JsonValue
 from proofline.analysis.redaction import Redactor, UnknownPlaceholderError
 from proofline.core.settings import Settings
 
-MAX_ATTEMPT_COUNT = 3
-RETRYABLE_STATUS_CODES = {408, 429}
+_MAX_ATTEMPT_COUNT = 3
+_RETRYABLE_STATUS_CODES = {408, 429}
 # The subset of JSON Schema that strict mode and the common self-hosted servers all accept.
-PORTABLE_SCHEMA_KEYWORDS = ("type", "enum", "description")
+_PORTABLE_SCHEMA_KEYWORDS = ("type", "enum", "description")
 
 Answer = TypeVar("Answer", bound=BaseModel)
 
@@ -43,20 +43,20 @@ class LlmClient:
     ) -> Answer:
         """Return the validated answer, or raise ModelError. The caller sets the deadline."""
         redactor = Redactor()
-        body = self._build_body(instructions, map_strings(payload, redactor.redact), answer_type)
-        for attempt_number in range(1, MAX_ATTEMPT_COUNT):
+        body = self._build_body(instructions, _map_strings(payload, redactor.redact), answer_type)
+        for attempt_number in range(1, _MAX_ATTEMPT_COUNT):
             try:
-                return parse_answer(await self._post_completion(body), redactor, answer_type)
+                return _parse_answer(await self._post_completion(body), redactor, answer_type)
             except RetryableModelError as error:
                 backoff_seconds = self._settings.llm_retry_delay_seconds * attempt_number
                 await asyncio.sleep(max(error.retry_after_seconds, backoff_seconds))
-        return parse_answer(await self._post_completion(body), redactor, answer_type)
+        return _parse_answer(await self._post_completion(body), redactor, answer_type)
 
     def _build_body(
         self, instructions: str, payload: JsonValue, answer_type: type[BaseModel]
     ) -> dict[str, Any]:
         settings = self._settings
-        schema = build_strict_schema(answer_type)
+        schema = _build_strict_schema(answer_type)
         response_format: dict[str, Any] = {"type": settings.llm_response_format}
         if settings.llm_response_format == "json_schema":
             response_format["json_schema"] = {
@@ -85,13 +85,13 @@ class LlmClient:
                 if api_key
                 else {},
                 transport=self._transport,
-                verify=get_ssl_context(),
+                verify=_get_ssl_context(),
                 timeout=httpx.Timeout(None, connect=10),
             ) as client:
                 response = await client.post("chat/completions", json=body)
         except httpx.RequestError as error:
             raise RetryableModelError(type(error).__name__) from error
-        if response.status_code in RETRYABLE_STATUS_CODES or response.is_server_error:
+        if response.status_code in _RETRYABLE_STATUS_CODES or response.is_server_error:
             retry_after = response.headers.get("Retry-After", "")
             raise RetryableModelError(
                 f"HTTP {response.status_code}", int(retry_after) if retry_after.isdecimal() else 0
@@ -102,12 +102,14 @@ class LlmClient:
 
 
 @cache
-def get_ssl_context() -> ssl.SSLContext:
+def _get_ssl_context() -> ssl.SSLContext:
     """Share one context, because loading the CA bundle takes tens of milliseconds."""
     return httpx.create_ssl_context()
 
 
-def parse_answer(response: httpx.Response, redactor: Redactor, answer_type: type[Answer]) -> Answer:
+def _parse_answer(
+    response: httpx.Response, redactor: Redactor, answer_type: type[Answer]
+) -> Answer:
     try:
         choice = response.json()["choices"][0]
         if choice["finish_reason"] != "stop":
@@ -115,31 +117,31 @@ def parse_answer(response: httpx.Response, redactor: Redactor, answer_type: type
         if choice["message"].get("refusal"):
             raise ModelError("The model refused the request")
         content = json.loads(choice["message"]["content"])
-        return answer_type.model_validate(map_strings(content, redactor.restore))
+        return answer_type.model_validate(_map_strings(content, redactor.restore))
     except (LookupError, TypeError, ValueError, UnknownPlaceholderError) as error:
         raise RetryableModelError(f"Invalid answer: {type(error).__name__}") from error
 
 
-def map_strings(value: JsonValue, transform: Callable[[str], str]) -> JsonValue:
+def _map_strings(value: JsonValue, transform: Callable[[str], str]) -> JsonValue:
     """Apply `transform` to each string value, so that JSON escaping cannot hide a match."""
     if isinstance(value, str):
         return transform(value)
     if isinstance(value, list):
-        return [map_strings(item, transform) for item in value]
+        return [_map_strings(item, transform) for item in value]
     if isinstance(value, dict):
-        return {key: map_strings(item, transform) for key, item in value.items()}
+        return {key: _map_strings(item, transform) for key, item in value.items()}
     return value
 
 
 @cache
-def build_strict_schema(answer_type: type[BaseModel]) -> dict[str, Any]:
+def _build_strict_schema(answer_type: type[BaseModel]) -> dict[str, Any]:
     """Return the JSON Schema with references inlined and every property required."""
     root = answer_type.model_json_schema()
 
     def convert_node(node: dict[str, Any]) -> dict[str, Any]:
         if "$ref" in node:
             node = {**root["$defs"][node["$ref"].rpartition("/")[2]], **node}
-        result = {key: node[key] for key in PORTABLE_SCHEMA_KEYWORDS if key in node}
+        result = {key: node[key] for key in _PORTABLE_SCHEMA_KEYWORDS if key in node}
         if "items" in node:
             result["items"] = convert_node(node["items"])
         if "properties" in node:

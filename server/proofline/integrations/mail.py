@@ -7,7 +7,7 @@ import aiosmtplib
 from proofline.core.errors import ServiceUnavailableError
 from proofline.core.settings import Settings
 
-SMTP_TIMEOUT_SECONDS = 10
+_SMTP_TIMEOUT_SECONDS = 10
 
 
 class Mailer(Protocol):
@@ -39,7 +39,7 @@ class SmtpMailer:
                 password=password.get_secret_value() if password else None,
                 use_tls=settings.smtp_security == "tls",
                 start_tls=settings.smtp_security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
+                timeout=_SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
             raise ServiceUnavailableError("mail_unavailable", "SMTP delivery failed.") from error

@@ -15,7 +15,7 @@ from proofline.models.base import (
     generate_id,
 )
 
-FREE_SEARCH_COUNT = 5
+_FREE_SEARCH_COUNT = 5
 
 
 class Appearance(StrEnum):
@@ -32,7 +32,7 @@ class User(Base):
     school: Mapped[NameColumn] = mapped_column(default="")
     target_titles: Mapped[list[str]] = mapped_column(default=list)
     target_cities: Mapped[list[str]] = mapped_column(default=list)
-    free_searches_left: Mapped[int] = mapped_column(default=FREE_SEARCH_COUNT)
+    free_searches_left: Mapped[int] = mapped_column(default=_FREE_SEARCH_COUNT)
     paid_searches_left: Mapped[int] = mapped_column(default=0)
     appearance: Mapped[Appearance] = mapped_column(default=Appearance.SYSTEM)
     is_onboarded: Mapped[bool] = mapped_column(default=False)

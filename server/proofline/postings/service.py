@@ -36,7 +36,7 @@ def load_application_ids_by_url(session: Session, *, user_id: str) -> dict[str, 
     return {normalize_posting_url(url): application_id for url, application_id in rows if url}
 
 
-def find_existing_application_id(session: Session, *, posting: Posting) -> str | None:
+def _find_existing_application_id(session: Session, *, posting: Posting) -> str | None:
     if posting.url:
         application_ids = load_application_ids_by_url(session, user_id=posting.user_id)
         return application_ids.get(normalize_posting_url(posting.url))
@@ -76,5 +76,5 @@ def build_posting_response(session: Session, *, posting: Posting) -> PostingResp
             for question in questions
         ],
         motivation=posting.motivation,
-        existing_application_id=find_existing_application_id(session, posting=posting),
+        existing_application_id=_find_existing_application_id(session, posting=posting),
     )

@@ -7,7 +7,7 @@ from proofline.credits.ledger import charge_credit
 from proofline.models.accounts import User
 from proofline.models.credits import CreditKind
 
-SEARCHES_PER_CREDIT = 5
+_SEARCHES_PER_CREDIT = 5
 
 
 def require_allowance(user: User, *, can_spend_credit: bool) -> None:
@@ -27,5 +27,5 @@ def consume_search(session: Session, *, user: User, run_id: str) -> bool:
         user.paid_searches_left -= 1
         return False
     charge_credit(session, user_id=user.id, kind=CreditKind.SEARCH, ref=run_id)
-    user.paid_searches_left = SEARCHES_PER_CREDIT - 1
+    user.paid_searches_left = _SEARCHES_PER_CREDIT - 1
     return True

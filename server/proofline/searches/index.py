@@ -18,7 +18,7 @@ from proofline.models.searches import IndexedBoard, IndexedPosting, IndexedTerm
 # Increase it after a change to `analysis.roles` or the lexicon, to index every posting again.
 INDEX_VERSION = 1
 CANDIDATES_PER_LOOKUP = 100
-MAX_LOCATIONS = 100
+_MAX_LOCATIONS = 100
 
 
 def replace_postings(session: Session, *, board_id: int, postings: Iterable[ListedPosting]) -> None:
@@ -35,7 +35,7 @@ def replace_postings(session: Session, *, board_id: int, postings: Iterable[List
             "content_hash": content_hash,
             "title": _truncate_name(posting.title),
             "url": posting.url,
-            "locations": [_truncate_name(text) for text in posting.locations[:MAX_LOCATIONS]],
+            "locations": [_truncate_name(text) for text in posting.locations[:_MAX_LOCATIONS]],
             "skills": find_requested_skills(posting.description_text or ""),
         }
         for content_hash, posting in posting_by_hash.items()

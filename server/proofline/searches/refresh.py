@@ -20,7 +20,7 @@ logger = structlog.get_logger()
 
 REFRESH_INTERVAL = timedelta(hours=6)
 MAX_LISTING_AGE = timedelta(days=3)
-CONCURRENT_BOARD_COUNT = 8
+_CONCURRENT_BOARD_COUNT = 8
 
 
 @dataclass(frozen=True)
@@ -34,7 +34,7 @@ def refresh_boards(runtime: Runtime, *, min_age: timedelta = timedelta(0)) -> li
     """Read each configured board that was last attempted at least min_age ago."""
     with runtime.sessions.begin() as session:
         board_by_id = register_boards(session, runtime.integrations.employer_boards)
-    with ThreadPoolExecutor(CONCURRENT_BOARD_COUNT) as executor:
+    with ThreadPoolExecutor(_CONCURRENT_BOARD_COUNT) as executor:
         futures = [
             executor.submit(_refresh_board, runtime, board_id, board, min_age)
             for board_id, board in board_by_id.items()

@@ -9,14 +9,14 @@ from proofline.searches.schemas import SearchRequest, SearchResponse
 router = APIRouter(tags=["searches"])
 
 # An empty search costs nothing, so the allowance alone does not bound the load.
-SEARCHES_PER_USER = RateLimit("searches", max_count=30, window_seconds=10 * 60)
+_SEARCHES_PER_USER = RateLimit("searches", max_count=30, window_seconds=10 * 60)
 
 
 @router.post("/searches")
 def create_search(
     runtime: AppRuntime, user_id: CurrentUserId, body: SearchRequest
 ) -> SearchResponse:
-    runtime.rate_limiter.enforce_limit(SEARCHES_PER_USER, subject=user_id)
+    runtime.rate_limiter.enforce_limit(_SEARCHES_PER_USER, subject=user_id)
     with runtime.sessions.begin() as session:
         run = service.run_search(session, user_id=user_id, request=body)
         return service.build_search_response(session, run=run)

@@ -19,7 +19,7 @@ from proofline.searches.allowance import consume_search, require_allowance
 from proofline.searches.index import find_candidates
 from proofline.searches.schemas import Role, RoleResponse, SearchRequest, SearchResponse
 
-MAX_RESULTS = 50
+_MAX_RESULTS = 50
 
 
 def run_search(session: Session, *, user_id: str, request: SearchRequest) -> SearchRun:
@@ -114,7 +114,7 @@ def _find_roles(session: Session, user_id: str, request: SearchRequest) -> list[
             url=match.candidate.url,
             reason=build_reason(match, employer_by_skill),
         )
-        for match in matches[:MAX_RESULTS]
+        for match in matches[:_MAX_RESULTS]
     ]
 
 

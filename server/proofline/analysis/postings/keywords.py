@@ -15,8 +15,8 @@ from proofline.analysis.postings.sentences import is_boilerplate
 from proofline.analysis.postings.subjects import find_subjects, is_proper_name, list_content_words
 from proofline.analysis.postings.vocabulary import load_data
 
-MIN_KEYWORD_COUNT = 8
-MAX_KEYWORD_COUNT = 15
+_MIN_KEYWORD_COUNT = 8
+_MAX_KEYWORD_COUNT = 15
 
 _REQUIRED_WEIGHT = 4
 _PREFERRED_WEIGHT = 2
@@ -52,12 +52,12 @@ def extract_keywords(text: str, *, company: str = "") -> list[str]:
 
     traits = find_covered_keywords("\n".join(role_lines), load_data("subjects")["trait_keywords"])
     for candidate in chain(phrases, traits, _rank_recurring_phrases(role_lines)):
-        if len(keywords) >= MIN_KEYWORD_COUNT:
+        if len(keywords) >= _MIN_KEYWORD_COUNT:
             break
         is_repeated = find_covered_keywords("\n".join([company, *keywords]), candidate.split())
         if not is_repeated and not find_skills(candidate):
             keywords.append(candidate[0].upper() + candidate[1:])
-    return keywords[:MAX_KEYWORD_COUNT]
+    return keywords[:_MAX_KEYWORD_COUNT]
 
 
 def _list_role_lines(text: str) -> list[str]:

@@ -18,8 +18,8 @@ from proofline.analysis.postings.sentences import (
 )
 from proofline.analysis.postings.vocabulary import compile_patterns
 
-MAX_REQUIREMENT_COUNT = 60
-MAX_REQUIREMENT_LENGTH = 1000
+_MAX_REQUIREMENT_COUNT = 60
+_MAX_REQUIREMENT_LENGTH = 1000
 
 _PREFERRED_SIGN = compile_patterns("qualifications", "preferred_signs")
 _QUALIFICATION_KINDS = ("required", "preferred")
@@ -44,7 +44,7 @@ def extract_requirements(text: str) -> list[Requirement]:
     unique: dict[str, Requirement] = {}
     for requirement in sorted(requirements, key=lambda requirement: not requirement.is_required):
         unique.setdefault(requirement.text.casefold(), requirement)
-    return list(unique.values())[:MAX_REQUIREMENT_COUNT]
+    return list(unique.values())[:_MAX_REQUIREMENT_COUNT]
 
 
 def has_qualifications(text: str) -> bool:
@@ -172,4 +172,6 @@ def _build_requirement(text: str, *, is_in_preferred_section: bool) -> Requireme
     # In "Bachelor's degree required; MBA preferred" the preference covers only the last clause.
     first_clause = split_sentences(text)[0].partition(";")[0].partition("(")[0]
     is_preferred = bool(_PREFERRED_SIGN.search(first_clause)) and "required," not in first_clause
-    return Requirement(text[:MAX_REQUIREMENT_LENGTH], not (is_in_preferred_section or is_preferred))
+    return Requirement(
+        text[:_MAX_REQUIREMENT_LENGTH], not (is_in_preferred_section or is_preferred)
+    )

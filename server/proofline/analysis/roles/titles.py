@@ -9,7 +9,7 @@ from itertools import pairwise
 
 from proofline.analysis.roles.words import Words, group_phrases, read_data_file, split_words
 
-MAX_TERM_LENGTH = 40
+_MAX_TERM_LENGTH = 40
 
 
 class Level(IntEnum):
@@ -53,7 +53,7 @@ def _remove_plural(word: str) -> str:
 
 
 def _split_singular_words(text: str) -> Words:
-    return tuple(_remove_plural(word)[:MAX_TERM_LENGTH] for word in split_words(text))
+    return tuple(_remove_plural(word)[:_MAX_TERM_LENGTH] for word in split_words(text))
 
 
 _REPLACEMENT_BY_SPELLING = {

@@ -17,7 +17,7 @@ from proofline.integrations.app_stores.models import (
 
 # App Review and TestFlight send Sandbox transactions to the production server. This is not a
 # setting, because the library skips the signature check in its two other environments.
-ENVIRONMENTS = (Environment.PRODUCTION, Environment.SANDBOX)
+_ENVIRONMENTS = (Environment.PRODUCTION, Environment.SANDBOX)
 
 
 class AppleAppStore(AppStore):
@@ -29,7 +29,7 @@ class AppleAppStore(AppStore):
             SignedDataVerifier(
                 [root_certificate], checks_revocation, environment, bundle_id, app_id
             )
-            for environment in ENVIRONMENTS
+            for environment in _ENVIRONMENTS
         ]
 
     def verify_receipt(self, receipt: str, *, product_id: str) -> VerifiedPurchase:

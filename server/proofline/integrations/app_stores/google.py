@@ -20,14 +20,14 @@ from proofline.integrations.app_stores.models import (
 )
 
 API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3"
-TOKEN_URL = "https://oauth2.googleapis.com/token"
-SCOPE = "https://www.googleapis.com/auth/androidpublisher"
-ASSERTION_LIFETIME = timedelta(hours=1)
-TOKEN_RENEWAL_MARGIN = timedelta(minutes=5)
+_TOKEN_URL = "https://oauth2.googleapis.com/token"
+_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
+_ASSERTION_LIFETIME = timedelta(hours=1)
+_TOKEN_RENEWAL_MARGIN = timedelta(minutes=5)
 # 404 is absent on purpose: Google can answer it for a token that is a few seconds old.
-INVALID_TOKEN_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.GONE)
-LICENCE_TEST_PURCHASE_TYPE = 0
-CONSUMED_STATE = 1
+_INVALID_TOKEN_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.GONE)
+_LICENCE_TEST_PURCHASE_TYPE = 0
+_CONSUMED_STATE = 1
 
 
 class PurchaseState(IntEnum):
@@ -55,7 +55,7 @@ class GooglePlayStore(AppStore):
 
     def verify_receipt(self, receipt: str, *, product_id: str) -> VerifiedPurchase:
         response = self._send_request("GET", self._build_url(receipt, product_id))
-        if response.status_code in INVALID_TOKEN_STATUSES:
+        if response.status_code in _INVALID_TOKEN_STATUSES:
             raise InvalidReceiptError("Google does not know this token for this product.")
         if not response.is_success:
             raise StoreUnavailableError(f"Google answered HTTP {response.status_code}.")
@@ -67,14 +67,14 @@ class GooglePlayStore(AppStore):
             raise RevokedPurchaseError
         if state != PurchaseState.PURCHASED:
             raise InvalidReceiptError(f"purchaseState is {state}.")
-        is_consumed = purchase.get("consumptionState") == CONSUMED_STATE
+        is_consumed = purchase.get("consumptionState") == _CONSUMED_STATE
         return VerifiedPurchase(
             # The token is unique, whereas some purchases have no `orderId`.
             transaction_id=receipt,
             product_id=purchase.get("productId", product_id),
             quantity=purchase.get("quantity", 1),
             account_token=purchase.get("obfuscatedExternalAccountId"),
-            is_test=purchase.get("purchaseType") == LICENCE_TEST_PURCHASE_TYPE,
+            is_test=purchase.get("purchaseType") == _LICENCE_TEST_PURCHASE_TYPE,
             unconsumed_token=None if is_consumed else receipt,
         )
 
@@ -111,16 +111,16 @@ class GooglePlayStore(AppStore):
         issued_at = get_current_time()
         claims = {
             "iss": self._service_account.client_email,
-            "scope": SCOPE,
-            "aud": TOKEN_URL,
+            "scope": _SCOPE,
+            "aud": _TOKEN_URL,
             "iat": issued_at,
-            "exp": issued_at + ASSERTION_LIFETIME,
+            "exp": issued_at + _ASSERTION_LIFETIME,
         }
         private_key = self._service_account.private_key.get_secret_value()
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
             "assertion": jwt.encode(claims, private_key, algorithm="RS256"),
         }
-        grant = self._http_client.post(TOKEN_URL, data=form).raise_for_status().json()
+        grant = self._http_client.post(_TOKEN_URL, data=form).raise_for_status().json()
         self._access_token = grant["access_token"]
-        self._renews_at = issued_at + timedelta(seconds=grant["expires_in"]) - TOKEN_RENEWAL_MARGIN
+        self._renews_at = issued_at + timedelta(seconds=grant["expires_in"]) - _TOKEN_RENEWAL_MARGIN

@@ -8,13 +8,13 @@ from proofline.integrations.app_stores.apple import AppleAppStore
 from proofline.integrations.app_stores.google import GooglePlayStore, ServiceAccount
 from proofline.integrations.app_stores.models import AppStore, StoreName
 
-APPLE_ROOT_CA_G3_SHA256 = "63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179"
+_APPLE_ROOT_CA_G3_SHA256 = "63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179"
 
 
-def read_apple_root_certificate(path: Path) -> bytes:
+def _read_apple_root_certificate(path: Path) -> bytes:
     """Accept Apple's root only: whoever holds the key of another root could sign receipts."""
     certificate = path.read_bytes()
-    if hashlib.sha256(certificate).hexdigest() != APPLE_ROOT_CA_G3_SHA256:
+    if hashlib.sha256(certificate).hexdigest() != _APPLE_ROOT_CA_G3_SHA256:
         raise ValueError(f"APPLE_ROOT_CERTIFICATE_PATH={path} is not AppleRootCA-G3.cer.")
     return certificate
 
@@ -24,7 +24,7 @@ def create_app_stores(settings: Settings, http_client: httpx.Client) -> dict[Sto
     stores: dict[StoreName, AppStore] = {}
     if settings.apple_app_id and settings.apple_root_certificate_path:
         stores["apple"] = AppleAppStore(
-            root_certificate=read_apple_root_certificate(settings.apple_root_certificate_path),
+            root_certificate=_read_apple_root_certificate(settings.apple_root_certificate_path),
             bundle_id=settings.app_identifier,
             app_id=settings.apple_app_id,
             checks_revocation=True,

@@ -41,10 +41,12 @@ def read_embedded_state(document: HtmlElement) -> FetchedPosting | None:
     job = next(jobs, None)
     if job is None:
         return None
-    places = [place for place in job.get("locations") or [] if isinstance(place, dict)]
+    locations = [location for location in job.get("locations") or [] if isinstance(location, dict)]
     addresses = (
-        join_address(_get_text(place, "city", "name"), _get_text(place, "stateProvince", "state"))
-        for place in places
+        join_address(
+            _get_text(location, "city", "name"), _get_text(location, "stateProvince", "state")
+        )
+        for location in locations
     )
     return FetchedPosting(
         title=_get_text(job, *_TITLE_KEYS),

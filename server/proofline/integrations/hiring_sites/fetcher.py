@@ -23,10 +23,10 @@ from proofline.integrations.hiring_sites.errors import (
 from proofline.integrations.hiring_sites.throttle import HostThrottle
 
 MAX_POSTING_BYTES = 5 * 1024 * 1024
-MAX_LISTING_BYTES = 30 * 1024 * 1024
-MAX_REDIRECT_COUNT = 5
+_MAX_LISTING_BYTES = 30 * 1024 * 1024
+_MAX_REDIRECT_COUNT = 5
 TIMEOUT_SECONDS = 20.0
-USER_AGENT = "Proofline/1.0 (job posting reader)"
+_USER_AGENT = "Proofline/1.0 (job posting reader)"
 
 _MAX_RETRY_WAIT_SECONDS = 60.0
 _MAX_RETRY_COUNT = 2
@@ -72,7 +72,7 @@ class Fetcher:
     def __init__(
         self, transport: httpx.BaseTransport, throttle: HostThrottle, *, is_interactive: bool
     ) -> None:
-        headers = {"User-Agent": USER_AGENT, "Accept-Encoding": "gzip", "Accept-Language": "en"}
+        headers = {"User-Agent": _USER_AGENT, "Accept-Encoding": "gzip", "Accept-Language": "en"}
         # The client is never closed, because that would close the shared transport.
         self._client = httpx.Client(transport=transport, headers=headers, trust_env=False)
         self._throttle = throttle
@@ -94,15 +94,15 @@ class Fetcher:
         request = self._client.build_request(
             method, url, json=json_body, headers={"Accept": accept}
         )
-        max_bytes = MAX_LISTING_BYTES if is_listing else MAX_POSTING_BYTES
-        for _ in range(MAX_REDIRECT_COUNT + 1):
+        max_bytes = _MAX_LISTING_BYTES if is_listing else MAX_POSTING_BYTES
+        for _ in range(_MAX_REDIRECT_COUNT + 1):
             response, next_request = self._send_with_retries(request, max_bytes)
             if next_request is None or not follow_redirects:
                 return response
             if next_request.url.scheme not in ("http", "https"):
                 raise PostingUnreadableError(f"redirect to scheme={next_request.url.scheme}")
             request = next_request
-        raise PostingUnreadableError(f"more than {MAX_REDIRECT_COUNT} redirects")
+        raise PostingUnreadableError(f"more than {_MAX_REDIRECT_COUNT} redirects")
 
     def _send_with_retries(
         self, request: httpx.Request, max_bytes: int

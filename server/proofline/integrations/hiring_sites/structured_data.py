@@ -103,8 +103,12 @@ def _get_markup(value: object) -> str:
 
 def _get_json_ld_location(posting: dict[str, Any]) -> str:
     locations = []
-    for place in _list_values(posting.get("jobLocation")):
-        address = place.get("address", place) if isinstance(place, dict) else place
+    for job_location in _list_values(posting.get("jobLocation")):
+        address = (
+            job_location.get("address", job_location)
+            if isinstance(job_location, dict)
+            else job_location
+        )
         for item in _list_values(address):
             parts = (
                 [item.get(name) for name in _ADDRESS_PROPERTIES] if isinstance(item, dict) else []

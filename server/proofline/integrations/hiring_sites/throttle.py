@@ -9,7 +9,7 @@ from weakref import WeakValueDictionary
 
 from proofline.integrations.hiring_sites.errors import SiteTimeoutError
 
-DEFAULT_HOST_CONCURRENCY = 4
+_DEFAULT_HOST_CONCURRENCY = 4
 # All Workable tenants share one host, which answers concurrent requests with 429.
 _CONCURRENCY_BY_HOST = {"apply.workable.com": 1}
 _MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60
@@ -25,7 +25,7 @@ class HostThrottle:
 
     @contextmanager
     def acquire_slot(self, host: str, *, timeout: float) -> Iterator[None]:
-        concurrency = _CONCURRENCY_BY_HOST.get(host, DEFAULT_HOST_CONCURRENCY)
+        concurrency = _CONCURRENCY_BY_HOST.get(host, _DEFAULT_HOST_CONCURRENCY)
         with self._lock:
             semaphore = self._semaphore_by_host.setdefault(host, threading.Semaphore(concurrency))
         if not semaphore.acquire(timeout=timeout):

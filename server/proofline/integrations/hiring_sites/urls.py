@@ -5,7 +5,7 @@ import httpx
 
 from proofline.integrations.hiring_sites.errors import InvalidUrlError
 
-MAX_URL_LENGTH = 2048
+_MAX_URL_LENGTH = 2048
 
 _URL_CHARACTER = r"[^\s<>\"“”]"
 _URL = re.compile(rf"https?://{_URL_CHARACTER}+", re.IGNORECASE)
@@ -60,6 +60,6 @@ def _parse_url(url: str) -> httpx.URL:
         has_host = bool(parsed.host)
     except (httpx.InvalidURL, UnicodeError) as error:
         raise InvalidUrlError("url is malformed") from error
-    if not has_host or not 0 < (parsed.port or 1) < 2**16 or len(str(parsed)) > MAX_URL_LENGTH:
-        raise InvalidUrlError(f"url has no valid host and port, or exceeds {MAX_URL_LENGTH} bytes")
+    if not has_host or not 0 < (parsed.port or 1) < 2**16 or len(str(parsed)) > _MAX_URL_LENGTH:
+        raise InvalidUrlError(f"url has no valid host and port, or exceeds {_MAX_URL_LENGTH} bytes")
     return parsed

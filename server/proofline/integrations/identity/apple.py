@@ -16,8 +16,8 @@ from proofline.integrations.identity.models import (
 
 logger = structlog.get_logger()
 
-ISSUER = "https://appleid.apple.com"
-CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
+_ISSUER = "https://appleid.apple.com"
+_CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
 
 
 @dataclass(frozen=True)
@@ -34,8 +34,8 @@ class AppleIdentityProvider(IdentityProvider):
         self._credentials = credentials
         self._verifier = IdTokenVerifier(
             http_client,
-            jwks_url=f"{ISSUER}/auth/keys",
-            issuers=[ISSUER],
+            jwks_url=f"{_ISSUER}/auth/keys",
+            issuers=[_ISSUER],
             audience=credentials.bundle_id,
         )
 
@@ -63,7 +63,7 @@ class AppleIdentityProvider(IdentityProvider):
             **fields,
         }
         try:
-            return self._http_client.post(f"{ISSUER}{path}", data=form).raise_for_status()
+            return self._http_client.post(f"{_ISSUER}{path}", data=form).raise_for_status()
         except httpx.HTTPError:
             logger.exception("apple_request_failed", path=path)
             return None
@@ -74,9 +74,9 @@ class AppleIdentityProvider(IdentityProvider):
         claims = {
             "iss": credentials.team_id,
             "sub": credentials.bundle_id,
-            "aud": ISSUER,
+            "aud": _ISSUER,
             "iat": issued_at,
-            "exp": issued_at + CLIENT_SECRET_LIFETIME,
+            "exp": issued_at + _CLIENT_SECRET_LIFETIME,
         }
         return jwt.encode(
             claims, credentials.private_key, algorithm="ES256", headers={"kid": credentials.key_id}

@@ -9,11 +9,11 @@ from jose import JOSEError, jwt
 
 from proofline.integrations.identity.models import InvalidIdTokenError, ProviderUnavailableError
 
-KEY_LIFETIME_SECONDS = 60 * 60
+_KEY_LIFETIME_SECONDS = 60 * 60
 # Bounds the requests that tokens with an unknown `kid` can cause.
 MIN_REFETCH_INTERVAL_SECONDS = 60
 
-DECODE_OPTIONS = {
+_DECODE_OPTIONS = {
     # python-jose skips the check of a claim that is absent.
     "require_aud": True,
     "require_exp": True,
@@ -45,14 +45,14 @@ class IdTokenVerifier:
                 algorithms=["RS256"],
                 audience=self._audience,
                 issuer=self._issuers,
-                options=DECODE_OPTIONS,
+                options=_DECODE_OPTIONS,
             )
         except JOSEError as error:
             raise InvalidIdTokenError from error
 
     def _get_key(self, key_id: str) -> dict[str, Any]:
         is_cached = key_id in self._keys_by_id
-        max_age_seconds = KEY_LIFETIME_SECONDS if is_cached else MIN_REFETCH_INTERVAL_SECONDS
+        max_age_seconds = _KEY_LIFETIME_SECONDS if is_cached else MIN_REFETCH_INTERVAL_SECONDS
         if time.monotonic() - self._fetch_time > max_age_seconds:
             self._fetch_keys()
         key = self._keys_by_id.get(key_id)

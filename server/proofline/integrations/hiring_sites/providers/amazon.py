@@ -71,6 +71,8 @@ def _get_description(job: JsonObject) -> str:
 
 
 def _get_locations(job: JsonObject) -> tuple[str, ...]:
-    places = [json.loads(place) for place in job.get("locations") or []]
+    locations = [json.loads(location) for location in job.get("locations") or []]
     primary = job.get("normalized_location") or job.get("location")
-    return list_locations([primary, *(place.get("normalizedLocation") for place in places)])
+    return list_locations(
+        [primary, *(location.get("normalizedLocation") for location in locations)]
+    )

@@ -110,7 +110,7 @@ def _parse_app_data(page: SiteResponse) -> JsonObject:
 
 
 def _get_locations(job: JsonObject) -> tuple[str, ...]:
-    secondary = [place.get("location") for place in job.get("secondaryLocations") or []]
+    secondary = [location.get("location") for location in job.get("secondaryLocations") or []]
     # isRemote is also true for hybrid roles.
     remote = "Remote" if job.get("workplaceType") == "Remote" else None
     return list_locations([job.get("location"), *secondary, remote])

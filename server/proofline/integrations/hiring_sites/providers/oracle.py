@@ -75,5 +75,5 @@ def list_postings(fetcher: Fetcher, board_id: str) -> list[ListedPosting]:
 
 
 def _get_locations(job: JsonObject) -> tuple[str, ...]:
-    secondary = [place.get("Name") for place in job.get("secondaryLocations") or []]
+    secondary = [location.get("Name") for location in job.get("secondaryLocations") or []]
     return list_locations([job.get("PrimaryLocation"), *secondary])

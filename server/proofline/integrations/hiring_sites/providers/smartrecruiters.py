@@ -74,11 +74,11 @@ def list_postings(fetcher: Fetcher, board_id: str) -> list[ListedPosting]:
 
 
 def _get_locations(job: JsonObject) -> tuple[str, ...]:
-    place = job.get("location") or {}
-    full_location = join_address(*(place.get("fullLocation") or "").split(","))
+    location = job.get("location") or {}
+    full_location = join_address(*(location.get("fullLocation") or "").split(","))
     address = full_location or join_address(
-        place.get("city"), place.get("region"), (place.get("country") or "").upper()
+        location.get("city"), location.get("region"), (location.get("country") or "").upper()
     )
     return list_locations(
-        [address, "Remote" if place.get("remote") and "Remote" not in address else None]
+        [address, "Remote" if location.get("remote") and "Remote" not in address else None]
     )

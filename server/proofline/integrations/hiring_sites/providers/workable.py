@@ -72,10 +72,10 @@ def _fetch_listing(fetcher: Fetcher, account: str) -> JsonObject:
 
 
 def _get_locations(job: JsonObject) -> tuple[str, ...]:
-    places = job.get("locations") or [job.get("location") or {**job, "region": job.get("state")}]
+    locations = job.get("locations") or [job.get("location") or {**job, "region": job.get("state")}]
     addresses = [
-        join_address(place.get("city"), place.get("region"), place.get("country"))
-        for place in places
+        join_address(location.get("city"), location.get("region"), location.get("country"))
+        for location in locations
     ]
     is_remote = job.get("remote") or job.get("telecommuting")
     return list_locations([*addresses, "Remote" if is_remote else None])
