@@ -37,9 +37,9 @@ test('a rejected line prints its original and a removed line is absent', async (
   const draft = await createDraft(user);
   const rejected = draft.resumeLines.find(line => line.changeType === 'reworded');
   const removed = draft.resumeLines.findLast(line => line.changeType === 'unchanged');
-  const decide = (line, body) => user.call('PUT', `/drafts/${draft.id}/lines/${line.id}`, body);
-  await decide(rejected, {decision: 'rejected'});
-  await decide(removed, {decision: 'edited', editedText: ''});
+  const decideLine = (line, body) => user.call('PUT', `/drafts/${draft.id}/lines/${line.id}`, body);
+  await decideLine(rejected, {decision: 'rejected'});
+  await decideLine(removed, {decision: 'edited', editedText: ''});
   await approveAndOpen(page, user, draft);
 
   const [text] = extractPageTexts((await exportDocument(page, 'resume', 'Share PDF')).bytes);

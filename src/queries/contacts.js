@@ -27,7 +27,7 @@ function sendEdit(api, {applicationId, contact, isDeletion}) {
 export function createContactEditOptions(queryClient, api) {
   // Sign-out clears the queue but does not stop a running retry, which must reach neither the next
   // account's session nor its cache.
-  const whileQueued = (edit, action) =>
+  const runIfQueued = (edit, action) =>
     queryClient.isMutating({predicate: ({state}) => state.variables === edit}) ? action() : null;
 
   const storeEdit = edit =>
@@ -44,9 +44,9 @@ export function createContactEditOptions(queryClient, api) {
     ]);
 
   return {
-    mutationFn: async edit => whileQueued(edit, () => sendEdit(api, edit)),
-    onSuccess: (_response, edit) => whileQueued(edit, () => storeEdit(edit)),
-    onError: (error, edit) => whileQueued(edit, () => storeRefusal(edit, error)),
+    mutationFn: async edit => runIfQueued(edit, () => sendEdit(api, edit)),
+    onSuccess: (_response, edit) => runIfQueued(edit, () => storeEdit(edit)),
+    onError: (error, edit) => runIfQueued(edit, () => storeRefusal(edit, error)),
   };
 }
 

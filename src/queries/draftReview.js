@@ -8,11 +8,11 @@ export const findDraftLine = (draft, lineId) =>
   [...draft.resumeLines, ...draft.coverLetterLines].find(line => line.id === lineId);
 
 function replaceLine(draft, newLine) {
-  const replaceIn = lines => lines.map(line => (line.id === newLine.id ? newLine : line));
+  const replaceInList = lines => lines.map(line => (line.id === newLine.id ? newLine : line));
   return {
     ...draft,
-    resumeLines: replaceIn(draft.resumeLines),
-    coverLetterLines: replaceIn(draft.coverLetterLines),
+    resumeLines: replaceInList(draft.resumeLines),
+    coverLetterLines: replaceInList(draft.coverLetterLines),
   };
 }
 

@@ -17,7 +17,7 @@ function createClient(mutationFn) {
   return queryClient;
 }
 
-async function restart(queryClient, {mutationFn, elapsedMs = 0} = {}) {
+async function restartClient(queryClient, {mutationFn, elapsedMs = 0} = {}) {
   await persistQueryClientSave({queryClient, ...createPersistOptions()});
   jest.setSystemTime(Date.now() + elapsedMs);
   const restartedClient = createClient(mutationFn);
@@ -31,7 +31,7 @@ test('cached data does not expire', async () => {
   const queryClient = createClient();
   queryClient.setQueryData(QUERY_KEY, 'saved');
 
-  const restartedClient = await restart(queryClient, {elapsedMs: ONE_YEAR_MS});
+  const restartedClient = await restartClient(queryClient, {elapsedMs: ONE_YEAR_MS});
 
   expect(restartedClient.getQueryData(QUERY_KEY)).toBe('saved');
 });
@@ -42,7 +42,7 @@ test('cached data survives a failed refetch', async () => {
   const queryFn = () => Promise.reject(new Error('Request failed'));
   await queryClient.prefetchQuery({queryKey: QUERY_KEY, queryFn, staleTime: 0});
 
-  const restartedClient = await restart(queryClient);
+  const restartedClient = await restartClient(queryClient);
 
   expect(restartedClient.getQueryData(QUERY_KEY)).toBe('saved');
 });
@@ -52,7 +52,7 @@ test('a queued mutation that was in flight is sent again after a restart', async
   queryClient.getMutationCache().build(queryClient, {mutationKey: MUTATION_KEY}).execute('edit-1');
   const mutationFn = jest.fn().mockResolvedValue(null);
 
-  const restartedClient = await restart(queryClient, {mutationFn});
+  const restartedClient = await restartClient(queryClient, {mutationFn});
   await restartedClient.resumePausedMutations();
 
   expect(mutationFn.mock.calls.map(([variables]) => variables)).toEqual(['edit-1']);

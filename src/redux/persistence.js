@@ -30,7 +30,7 @@ export async function restoreState(store, {api, secureStorage, crashReporting}) 
     reads.map(read => read.catch(error => crashReporting.recordError(error))),
   );
 
-  // The iOS keychain survives an uninstall, so a token without an account id is a leftover.
+  // The iOS keychain survives an uninstall, so a token without an account id is obsolete.
   api.setToken(token && accountId ? token : null);
   if (appearance) {
     store.dispatch(appearanceChanged(appearance));

@@ -5,7 +5,7 @@ import {FocusArea, FormScrollView} from './FormScrollView';
 const FULL_HEIGHT = 700;
 const HEIGHT_ABOVE_KEYBOARD = 300;
 
-function resize(height) {
+function resizeViewport(height) {
   fireEvent(screen.getByTestId('form'), 'layout', {nativeEvent: {layout: {height}}});
 }
 
@@ -18,7 +18,7 @@ function renderForm({top, height}) {
       <FocusArea testID="field" />
     </FormScrollView>,
   );
-  resize(FULL_HEIGHT);
+  resizeViewport(FULL_HEIGHT);
 }
 
 afterEach(() => jest.clearAllMocks());
@@ -31,14 +31,14 @@ test.each([
   renderForm(frame);
   fireEvent(screen.getByTestId('field'), 'focus');
 
-  resize(HEIGHT_ABOVE_KEYBOARD);
+  resizeViewport(HEIGHT_ABOVE_KEYBOARD);
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({y: expectedOffset});
 });
 
 test('a field that gains the focus under an open keyboard is revealed', () => {
   renderForm({top: 500, height: 70});
-  resize(HEIGHT_ABOVE_KEYBOARD);
+  resizeViewport(HEIGHT_ABOVE_KEYBOARD);
   jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
 
   fireEvent(screen.getByTestId('field'), 'focus');
@@ -51,7 +51,7 @@ test('a resize does not scroll to a field that lost the focus', () => {
   fireEvent(screen.getByTestId('field'), 'focus');
   fireEvent(screen.getByTestId('field'), 'blur');
 
-  resize(HEIGHT_ABOVE_KEYBOARD);
+  resizeViewport(HEIGHT_ABOVE_KEYBOARD);
 
   expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
 });

@@ -23,7 +23,7 @@ export function TextSheet({
   onClose,
 }) {
   const {t} = useTranslation();
-  const validate = ({text}) => {
+  const validateText = text => {
     const excessCount = countCharacters(text.trim()) - limit;
     if (excessCount > 0) {
       return {text: t('textSheet.tooLong', {count: excessCount, limit})};
@@ -33,7 +33,7 @@ export function TextSheet({
   // `text` is null until the first keystroke, so that a refetch never replaces typed text.
   const form = useFormik({
     initialValues: {text: null},
-    validate: ({text}) => validate({text: text ?? initialText}),
+    validate: ({text}) => validateText(text ?? initialText),
     onSubmit: ({text}) =>
       text === null ? onClose() : mutation.mutate(getVariables(text.trim()), {onSuccess: onClose}),
   });

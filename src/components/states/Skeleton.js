@@ -17,14 +17,14 @@ export function Skeleton({children, style}) {
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
-    const fadeTo = toValue =>
+    const createFade = toValue =>
       Animated.timing(opacity, {
         toValue,
         duration: PULSE_DURATION_MS,
         isInteraction: false,
         useNativeDriver: true,
       });
-    const animation = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
+    const animation = Animated.loop(Animated.sequence([createFade(0.5), createFade(1)]));
     animation.start();
     return () => animation.stop();
   }, [opacity]);

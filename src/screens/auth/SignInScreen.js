@@ -1,6 +1,6 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {object, string} from 'yup';
 import {
@@ -40,6 +40,8 @@ export function SignInScreen({navigation}) {
     }),
     onSubmit: values => {
       const email = normalizeEmail(values.email);
+      // The next screen makes room only for a keyboard that opens after it has mounted.
+      Keyboard.dismiss();
       if (!requestCode.isPending) {
         requestCode.mutate(email, {onSuccess: () => openCodeScreen(email)});
       }

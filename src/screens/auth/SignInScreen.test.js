@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 import {ApiError} from '../../api';
 import {ROUTES} from '../../navigation/routes';
 import {buildAccount} from '../../testing/buildAccount';
@@ -27,6 +28,15 @@ async function submitEmail(user, email) {
 
 const rejectWith = code => () => Promise.reject(new ApiError({code, status: 422}));
 const getAppleButton = () => screen.getByRole('button', {name: 'Continue with Apple'});
+
+test('closes the keyboard before opening the code screen', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const {user} = renderSignIn();
+
+  await submitEmail(user, 'maya@example.com');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
 
 test('opens the code screen with the trimmed, lower-case address', async () => {
   const {user, navigation} = renderSignIn();

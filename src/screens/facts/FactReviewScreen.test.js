@@ -102,10 +102,17 @@ test('asks for a name instead of confirming contact details without one', async 
 });
 
 test('warns about unconfirmed education before continuing', async () => {
+  const {user} = renderReview({education: [buildEducation({confirmed: false})]});
+
+  await user.press(await findButton('Continue'));
+
+  expect(await screen.findByText('1 card left to check')).toBeOnTheScreen();
+});
+
+test('continues past the warning with Finish these later', async () => {
   const {user, navigation} = renderReview({education: [buildEducation({confirmed: false})]});
 
   await user.press(await findButton('Continue'));
-  expect(await screen.findByText('1 card left to check')).toBeOnTheScreen();
   await user.press(await findButton('Finish these later'));
   await advanceTimers();
 

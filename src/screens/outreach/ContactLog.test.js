@@ -37,7 +37,7 @@ async function addContact(user, name) {
 
 const toggleReplied = () => pressAndSettle('Lena Sato replied', 'switch');
 
-async function reconnect() {
+async function restoreConnection() {
   act(() => onlineManager.setOnline(true));
   await advanceTimers();
 }
@@ -56,7 +56,7 @@ test('a contact added offline is pending until it syncs', async () => {
   await addContact(user, 'Jordan Okafor');
   expect(screen.getByRole('button', {name: /^Jordan Okafor.*Pending$/})).toBeOnTheScreen();
 
-  await reconnect();
+  await restoreConnection();
 
   expect(screen.getByText('Jordan Okafor')).toBeOnTheScreen();
   expect(screen.queryByText('Pending')).toBeNull();
@@ -67,7 +67,7 @@ test('queued edits sync in order', async () => {
   await toggleReplied();
   await toggleReplied();
 
-  await reconnect();
+  await restoreConnection();
 
   expect(api.saveContact.mock.calls.map(([{replied}]) => replied)).toEqual([true, false]);
 });
@@ -108,11 +108,18 @@ test('a retry that outlives a sign-out is not sent', async () => {
   expect(queryClient.getQueryData(refusedEditsQueryKey)).toBeUndefined();
 });
 
+test('a deleted contact leaves the log', async () => {
+  renderLog();
+  await pressAndSettle(/^Lena Sato,/);
+  await pressAndSettle('Delete contact');
+
+  expect(screen.queryByText('Lena Sato')).toBeNull();
+});
+
 test('a deletion can be undone', async () => {
   renderLog();
   await pressAndSettle(/^Lena Sato,/);
   await pressAndSettle('Delete contact');
-  expect(screen.queryByText('Lena Sato')).toBeNull();
 
   await pressAndSettle('Undo');
 

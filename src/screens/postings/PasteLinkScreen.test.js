@@ -134,9 +134,14 @@ test('warns about a posting that has an application', async () => {
   expect(screen.getByText(/Drafting it again uses another credit/)).toBeOnTheScreen();
 });
 
-test('links to the Store in place of drafting at balance 0', async () => {
-  const {navigation} = await renderPreview({account: {credits: 0}});
+test('disables drafting at balance 0', async () => {
+  await renderPreview({account: {credits: 0}});
+
   expect(screen.getByRole('button', {name: 'Draft (1 credit)'})).toBeDisabled();
+});
+
+test('links to the Store at balance 0', async () => {
+  const {navigation} = await renderPreview({account: {credits: 0}});
 
   await pressAndSettle('Out of credits. Open the Store');
 

@@ -20,7 +20,7 @@ export function PostingWebViewScreen({route}) {
 
   const openInBrowser = () => Linking.openURL(url).catch(() => showSnackbar(t('web.noBrowser')));
 
-  const reload = () => {
+  const reloadPage = () => {
     setIsLoading(true);
     setHasFailed(false);
   };
@@ -42,7 +42,7 @@ export function PostingWebViewScreen({route}) {
         <ErrorState
           title={t('web.failedTitle')}
           message={t('web.failedMessage')}
-          onRetry={reload}
+          onRetry={reloadPage}
           style={styles.error}>
           <Button variant="neutral" label={t('web.openInBrowser')} onPress={openInBrowser} />
         </ErrorState>

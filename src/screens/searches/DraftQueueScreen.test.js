@@ -25,9 +25,14 @@ test('opens the preview of the first posting', async () => {
   expect(navigation.getCurrentRoute().params).toEqual({url: ROLES[0].url, fromQueue: true});
 });
 
+test('shows the total cost', async () => {
+  await renderQueue();
+
+  expect(screen.getByText('Total: 2 credits')).toBeOnTheScreen();
+});
+
 test('lowers the total cost when a posting is removed', async () => {
   await renderQueue();
-  expect(screen.getByText('Total: 2 credits')).toBeOnTheScreen();
 
   await pressAndSettle('Remove Product Manager at Tidewater');
 

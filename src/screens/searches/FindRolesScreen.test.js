@@ -72,10 +72,16 @@ test('opens the application of a role that has one', async () => {
   expect(navigation.getCurrentRoute().params).toEqual({applicationId: 'application-1'});
 });
 
-test('spends a credit only after the prompt', async () => {
+test('does not search before the credit prompt is answered', async () => {
   const {api} = await renderFindRoles({account: {freeSearchesLeft: 0}});
   await pressAndSettle('Search');
+
   expect(api.createSearch).not.toHaveBeenCalled();
+});
+
+test('spends a credit once the prompt is confirmed', async () => {
+  const {api} = await renderFindRoles({account: {freeSearchesLeft: 0}});
+  await pressAndSettle('Search');
 
   await pressAndSettle('Spend 1 credit');
 

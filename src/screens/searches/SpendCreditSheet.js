@@ -11,7 +11,7 @@ export function SpendCreditSheet({visible, credits, onSpend, onClose}) {
   const isConfirmedRef = useRef(false);
   const hasCredit = credits > 0;
 
-  const confirm = () => {
+  const confirmChoice = () => {
     isConfirmedRef.current = true;
     onClose();
   };
@@ -35,7 +35,7 @@ export function SpendCreditSheet({visible, credits, onSpend, onClose}) {
       message={hasCredit ? t('spend.message', {count: credits}) : t('spend.noCredits')}
       confirmLabel={t(hasCredit ? 'spend.confirm' : 'getCredits')}
       cancelLabel={t('spend.cancel')}
-      onConfirm={confirm}
+      onConfirm={confirmChoice}
       onClose={onClose}
       onClosed={handleClosed}
     />

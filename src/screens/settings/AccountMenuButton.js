@@ -14,10 +14,10 @@ export function AccountMenuButton() {
   const {data: account} = useAccountQuery();
   const signOut = useSignOutMutation();
   const [isVisible, setIsVisible] = useState(false);
-  const selectedAction = useRef(null);
+  const selectedActionRef = useRef(null);
 
-  const closeThen = action => () => {
-    selectedAction.current = action;
+  const createCloseHandler = action => () => {
+    selectedActionRef.current = action;
     setIsVisible(false);
   };
 
@@ -33,13 +33,13 @@ export function AccountMenuButton() {
       <Sheet
         visible={isVisible}
         title={t('account')}
-        onClose={closeThen(null)}
-        onClosed={() => selectedAction.current?.()}>
+        onClose={createCloseHandler(null)}
+        onClosed={() => selectedActionRef.current?.()}>
         <Text color="textSecondary">{account?.email}</Text>
         <AccountActions
-          onPrivacy={closeThen(() => navigation.navigate(ROUTES.Privacy))}
-          onSignOut={closeThen(() => signOut.mutate())}
-          onDelete={closeThen(() => navigation.navigate(ROUTES.DeleteAccount))}
+          onPrivacy={createCloseHandler(() => navigation.navigate(ROUTES.Privacy))}
+          onSignOut={createCloseHandler(() => signOut.mutate())}
+          onDelete={createCloseHandler(() => navigation.navigate(ROUTES.DeleteAccount))}
         />
       </Sheet>
     </>

@@ -65,9 +65,14 @@ test.each([
   expect(billing.finish).toHaveBeenCalledWith(PURCHASE);
 });
 
-test('waits for a connection', async () => {
-  const {api, store} = await renderRecovery({purchases: [PURCHASE], isOnline: false});
+test('verifies nothing offline', async () => {
+  const {api} = await renderRecovery({purchases: [PURCHASE], isOnline: false});
+
   expect(api.verifyPurchase).not.toHaveBeenCalled();
+});
+
+test('verifies a purchase on reconnection', async () => {
+  const {api, store} = await renderRecovery({purchases: [PURCHASE], isOnline: false});
 
   act(() => store.dispatch(connectivityChanged(true)));
   await advanceTimers();

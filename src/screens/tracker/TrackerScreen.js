@@ -29,7 +29,7 @@ function useRefreshControl(applicationsQuery) {
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const refresh = async () => {
+  const refreshTracker = async () => {
     setIsRefreshing(true);
     const [{isError}] = await Promise.all([
       applicationsQuery.refetch(),
@@ -47,7 +47,7 @@ function useRefreshControl(applicationsQuery) {
       tintColor={colors.textSecondary}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surface}
-      onRefresh={refresh}
+      onRefresh={refreshTracker}
     />
   );
 }

@@ -121,12 +121,18 @@ test('offline, the empty tracker disables both ways to start', async () => {
   expect(screen.getByRole('button', {name: 'Find roles'})).toBeDisabled();
 });
 
-test('a refused edit is reported until it is dismissed', async () => {
+test('a refused edit is reported', async () => {
   const refusal = {company: 'Northwind', contact: buildContact(), code: 'not_found'};
-  const {user} = await renderTracker([], {cache: [[refusedEditsQueryKey, [refusal]]]});
+  await renderTracker([], {cache: [[refusedEditsQueryKey, [refusal]]]});
+
   expect(
     screen.getByText(/Lena Sato at Northwind wasn't saved.*has been deleted/),
   ).toBeOnTheScreen();
+});
+
+test('Dismiss removes the report of a refused edit', async () => {
+  const refusal = {company: 'Northwind', contact: buildContact(), code: 'not_found'};
+  const {user} = await renderTracker([], {cache: [[refusedEditsQueryKey, [refusal]]]});
 
   await user.press(screen.getByRole('button', {name: 'Dismiss'}));
   await advanceTimers();
