@@ -6,6 +6,7 @@ from proofline import health
 from proofline.accounts import router as accounts
 from proofline.applications import router as applications
 from proofline.core.body_limit import BodyLimitMiddleware
+from proofline.core.cache_control import NoStoreMiddleware
 from proofline.core.error_handlers import register_error_handlers
 from proofline.core.logging import RequestLogMiddleware
 from proofline.core.schemas import ErrorResponse
@@ -48,6 +49,7 @@ def create_app(runtime: Runtime) -> FastAPI:
     app.state.runtime = runtime
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
