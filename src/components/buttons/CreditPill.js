@@ -23,7 +23,7 @@ export function CreditPill() {
       style={styles.target}>
       <View style={styles.pill}>
         <Icon name="circle-multiple-outline" size={16} color="accent" />
-        <Text variant="labelStrong" color="accent" maxFontSizeMultiplier={1.4}>
+        <Text variant="labelStrong" color="accent">
           {label}
         </Text>
       </View>

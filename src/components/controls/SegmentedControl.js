@@ -1,11 +1,15 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useThemedStyles} from '../../theme';
 import {Touchable} from '../buttons/Touchable';
 import {Text} from '../text/Text';
 
+// At large text sizes the segments wrap to a new row instead of breaking a word.
+const MIN_SEGMENT_WIDTH = 72;
+
 /** `options` is `[{value, label}]`. `onPage` gives the track the surface color. */
 export function SegmentedControl({label, options, value, onChange, disabled, onPage, style}) {
   const styles = useThemedStyles(createStyles);
+  const {fontScale} = useWindowDimensions();
   return (
     <View
       role="radiogroup"
@@ -21,7 +25,7 @@ export function SegmentedControl({label, options, value, onChange, disabled, onP
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, {flexBasis: MIN_SEGMENT_WIDTH * fontScale}]}>
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 variant={isSelected ? 'labelStrong' : 'label'}
@@ -40,13 +44,19 @@ export function SegmentedControl({label, options, value, onChange, disabled, onP
 const createStyles = ({colors, radii, sizes, spacing}) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.card,
     backgroundColor: colors.input,
   },
   onPage: {backgroundColor: colors.surface},
-  target: {flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs, borderRadius: radii.card},
+  target: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    padding: spacing.xs,
+    borderRadius: radii.card,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -4,20 +4,13 @@ import {spacing} from '../../theme';
 import {IconButton} from '../buttons/IconButton';
 import {Text} from '../text/Text';
 
-// The header does not scroll, so its text scales less than the body's.
-const MAX_FONT_SCALE = 1.5;
-
 export function Header({title, subtitle, overline, onBack, left, right}) {
   const {t} = useTranslation();
   const isLargeTitle = !onBack && !overline;
 
   const renderCaption = text =>
     text ? (
-      <Text
-        variant="caption"
-        color="textSecondary"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {text}
       </Text>
     ) : null;
@@ -38,11 +31,7 @@ export function Header({title, subtitle, overline, onBack, left, right}) {
       <View style={styles.titles}>
         {renderCaption(overline)}
         {title ? (
-          <Text
-            role="heading"
-            variant={isLargeTitle ? 'headline' : 'title'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text role="heading" variant={isLargeTitle ? 'headline' : 'title'} numberOfLines={1}>
             {title}
           </Text>
         ) : null}

@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing, useThemedStyles} from '../../theme';
 import {OfflineBanner} from '../feedback/OfflineBanner';
 import {SnackbarOffsetContext} from '../feedback/SnackbarProvider';
+import {FontScaleLimit} from '../text/FontScaleLimit';
 import {FormScrollView} from './FormScrollView';
 import {Header} from './Header';
 
@@ -72,21 +73,27 @@ export function Screen({
         plain && styles.surface,
         {paddingLeft: insets.left, paddingRight: insets.right},
       ]}>
-      <View
-        style={[styles.surface, hasHeaderBorder && styles.headerBorder, {paddingTop: insets.top}]}>
-        {hasHeader ? (
-          <Header
-            title={title}
-            subtitle={subtitle}
-            overline={overline}
-            onBack={backHandler}
-            left={headerLeft}
-            right={headerRight}
-          />
-        ) : null}
-        {headerBottom}
-      </View>
-      <OfflineBanner message={offlineMessage} />
+      <FontScaleLimit>
+        <View
+          style={[
+            styles.surface,
+            hasHeaderBorder && styles.headerBorder,
+            {paddingTop: insets.top},
+          ]}>
+          {hasHeader ? (
+            <Header
+              title={title}
+              subtitle={subtitle}
+              overline={overline}
+              onBack={backHandler}
+              left={headerLeft}
+              right={headerRight}
+            />
+          ) : null}
+          {headerBottom}
+        </View>
+        <OfflineBanner message={offlineMessage} />
+      </FontScaleLimit>
       {scrollable ? (
         <FormScrollView
           ref={scrollRef}
@@ -112,7 +119,7 @@ export function Screen({
             plain ? styles.plainPadding : styles.footerBorder,
             {paddingBottom: spacing.md + bottomInset},
           ]}>
-          {footer}
+          <FontScaleLimit>{footer}</FontScaleLimit>
         </View>
       ) : null}
     </KeyboardAvoidingView>

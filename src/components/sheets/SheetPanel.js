@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing, useThemedStyles} from '../../theme';
 import {IconButton} from '../buttons/IconButton';
 import {FormScrollView} from '../layout/FormScrollView';
+import {FontScaleLimit} from '../text/FontScaleLimit';
 import {Text} from '../text/Text';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
@@ -43,10 +44,12 @@ export function SheetPanel({title, headerRight, footer, onRequestClose, contentS
         <View collapsable={false}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <Text role="heading" variant="title" style={styles.title}>
-              {title}
-            </Text>
-            {headerRight}
+            <FontScaleLimit>
+              <Text role="heading" variant="title" style={styles.title}>
+                {title}
+              </Text>
+              {headerRight}
+            </FontScaleLimit>
             <IconButton icon="close" label={t('close')} onPress={onRequestClose} />
           </View>
         </View>
@@ -57,10 +60,13 @@ export function SheetPanel({title, headerRight, footer, onRequestClose, contentS
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={styles.body}
         contentContainerStyle={[styles.content, contentStyle]}>
-        {children}
+        {/* A sheet that a screen's footer opens would otherwise inherit its limit. */}
+        <FontScaleLimit isLimited={false}>{children}</FontScaleLimit>
       </FormScrollView>
       {footer ? (
-        <View style={[styles.footer, isScrollable && styles.dividedFooter]}>{footer}</View>
+        <View style={[styles.footer, isScrollable && styles.dividedFooter]}>
+          <FontScaleLimit>{footer}</FontScaleLimit>
+        </View>
       ) : null}
     </Animated.View>
   );

@@ -14,6 +14,6 @@ export function SectionLabel({children, right, style}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  label: {flex: 1},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
+  label: {flexGrow: 1, flexShrink: 1},
 });

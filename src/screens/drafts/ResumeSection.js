@@ -13,7 +13,7 @@ function HeadingRow({text, detail, isPrimary}) {
         style={styles.heading}>
         {text}
       </Text>
-      <Text variant="caption" color="textSecondary" align="right" style={styles.detail}>
+      <Text variant="caption" color="textSecondary">
         {detail}
       </Text>
     </View>
@@ -47,11 +47,11 @@ const styles = StyleSheet.create({
   laterEntry: {marginTop: spacing.md},
   headingRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: 10,
     paddingBottom: 2,
   },
-  heading: {flex: 1},
-  detail: {maxWidth: '48%'},
+  heading: {flexGrow: 1, flexBasis: '55%'},
 });

@@ -37,5 +37,5 @@ export function FactSectionHeader({type, cards, editor}) {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: 0, marginBottom: spacing.xs},
+  header: {columnGap: 0, marginBottom: spacing.xs},
 });

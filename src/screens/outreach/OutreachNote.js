@@ -96,7 +96,7 @@ export function OutreachNote({applicationId, note, organization}) {
 
 const createStyles = ({colors, radii, spacing}) => ({
   note: {gap: spacing.sm},
-  label: {gap: 0, marginVertical: -spacing.sm, marginRight: -spacing.sm},
+  label: {columnGap: 0, marginVertical: -spacing.sm, marginRight: -spacing.sm},
   textBox: {
     gap: spacing.xs,
     padding: spacing.md,
