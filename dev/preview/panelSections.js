@@ -162,7 +162,7 @@ export function ModelPayloadSection() {
     <Section title="Sent to the model">
       {requests.length > 0 ? (
         <details>
-          <summary>Latest requests, of {requests.length}</summary>
+          <summary>Show the latest requests ({requests.length} in all)</summary>
           <pre>{JSON.stringify(requests.slice(-SHOWN_MODEL_REQUEST_COUNT), null, 2)}</pre>
         </details>
       ) : (

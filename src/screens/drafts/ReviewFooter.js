@@ -40,7 +40,13 @@ function ReviewPrompt({draft, flaggedLines, pendingChanges}) {
   }
   return draft.isApproved ? (
     <PromptRow icon="check-circle" color="success" message={t('review.approved')} />
-  ) : null;
+  ) : (
+    <PromptRow
+      icon="text-box-check-outline"
+      color="textSecondary"
+      message={t('review.readLetter')}
+    />
+  );
 }
 
 export function ReviewFooter({draft, canEdit}) {

@@ -25,6 +25,7 @@ export function StageNotices({application, today}) {
         icon={mainStatus.icon}
         message={texts.filter(Boolean).join(' · ')}
       />
+      {stage === 'approved' ? <Hint>{t('stage.howToApply')}</Hint> : null}
       {deadlineStatus ? (
         <Notice
           tone={deadlineStatus.color}
