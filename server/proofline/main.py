@@ -15,6 +15,7 @@ from proofline.integrations.identity.providers import create_identity_providers
 from proofline.integrations.llm import LlmClient
 from proofline.integrations.mail import SmtpMailer
 from proofline.runtime import Integrations, create_runtime
+from proofline.warm_up import warm_up_process
 from proofline.worker import create_worker
 
 configure_logging()
@@ -34,3 +35,4 @@ runtime = create_runtime(
 )
 app = create_app(runtime)
 worker = create_worker(runtime)
+warm_up_process()

@@ -42,8 +42,7 @@ def publish_progress(runtime: Runtime, *, draft_id: str) -> None:
         logger.warning("progress_not_published")
 
 
-def _load_progress(runtime: Runtime, token: str, draft_id: str) -> DraftProgress:
-    user_id = authenticate_token(runtime, token)
+def _load_progress(runtime: Runtime, user_id: str, draft_id: str) -> DraftProgress:
     with runtime.sessions() as session:
         row = session.execute(
             select(Draft.status, Draft.step).filter_by(id=draft_id, user_id=user_id)
@@ -83,6 +82,7 @@ async def _send_progress_until_disconnect(
 
 
 async def _send_progress(websocket: WebSocket, runtime: Runtime, token: str, draft_id: str) -> None:
+    user_id = await run_in_threadpool(authenticate_token, runtime, token)
     async with (
         redis.asyncio.Redis.from_url(runtime.settings.redis_url) as client,
         client.pubsub() as subscription,
@@ -92,7 +92,7 @@ async def _send_progress(websocket: WebSocket, runtime: Runtime, token: str, dra
         while sent_progress is None or sent_progress.status in ACTIVE_STATUSES:
             # The first message confirms the subscription, so no later change is missed.
             await subscription.get_message(timeout=_POLL_INTERVAL_SECONDS)
-            progress = await run_in_threadpool(_load_progress, runtime, token, draft_id)
+            progress = await run_in_threadpool(_load_progress, runtime, user_id, draft_id)
             if progress != sent_progress:
                 await websocket.send_text(progress.model_dump_json())
                 sent_progress = progress

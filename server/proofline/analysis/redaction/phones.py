@@ -54,7 +54,8 @@ _SHAPES = (
     _TWO_GROUPS_OF_FOUR,
     _LOCAL,
 )
-_PHONE = re.compile(rf"{_START}(?! )(?:{'|'.join(_SHAPES)}){_END}{_EXTENSION}", re.IGNORECASE)
+# The lookahead spares every other character an attempt at each shape.
+_PHONE = re.compile(rf"(?=[\d(+]){_START}(?:{'|'.join(_SHAPES)}){_END}{_EXTENSION}", re.IGNORECASE)
 
 _PHONE_LABEL = (
     rf"(?:(?<![a-z]){build_alternation('phone_labels')}(?: me| us| no| number)?(?: at| on| is)?"

@@ -1,5 +1,6 @@
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 
 from proofline.analysis.redaction.emails import find_email_spans
 from proofline.analysis.redaction.links import find_link_spans
@@ -71,7 +72,9 @@ def _build_key(placeholder: str) -> str:
     return "".join(filter(str.isalnum, placeholder)).upper()
 
 
-def _find_spans(text: str) -> list[_Span]:
+# The three model calls of a draft repeat most of their texts.
+@lru_cache(maxsize=4096)
+def _find_spans(text: str) -> tuple[_Span, ...]:
     """Return disjoint spans in order. Overlapping matches merge, so no fragment is left."""
     folded_text = text.translate(_ASCII_FOLDING)
     spans = [
@@ -87,4 +90,4 @@ def _find_spans(text: str) -> list[_Span]:
             merged_spans[-1].end = max(merged_spans[-1].end, span.end)
         else:
             merged_spans.append(span)
-    return merged_spans
+    return tuple(merged_spans)
