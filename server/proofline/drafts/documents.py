@@ -61,7 +61,7 @@ def build_documents(
         layout_lines = [line for line in resume_lines if is_in_layout(line, snapshot, layout)]
         covered = set(title_keywords).union(*(keywords_by_line[line.id] for line in layout_lines))
         return ResumeDocument(
-            sections=_build_sections(snapshot, layout_lines, layout),
+            sections=_build_sections(snapshot, layout_lines, layout, today=letter_date),
             covered_keywords=[keyword for keyword in snapshot.keywords if keyword in covered],
             missing_keywords=[keyword for keyword in snapshot.keywords if keyword not in covered],
         )
@@ -76,7 +76,7 @@ def build_documents(
 
 
 def _build_sections(
-    snapshot: Snapshot, lines: list[DraftLine], layout: Layout
+    snapshot: Snapshot, lines: list[DraftLine], layout: Layout, *, today: date
 ) -> list[DocumentSection]:
     line_ids: defaultdict[str, list[str]] = defaultdict(list)
     for line in lines:
@@ -91,7 +91,7 @@ def _build_sections(
                 DocumentRole(
                     id=role.id,
                     title=role.title,
-                    dates=_format_dates(role, has_months=layout == Layout.MINIMAL),
+                    dates=_format_dates(role, has_months=layout == Layout.MINIMAL, today=today),
                     line_ids=line_ids[role.id],
                 )
                 for role in roles
@@ -115,7 +115,7 @@ def _build_sections(
     return sections
 
 
-def _format_dates(entry: SnapshotEntry, *, has_months: bool) -> str:
+def _format_dates(entry: SnapshotEntry, *, has_months: bool, today: date) -> str:
     def format_date(partial_date: str) -> str:
         year, _, month = partial_date.partition("-")
         return f"{calendar.month_abbr[int(month)]} {year}" if month and has_months else year
@@ -124,7 +124,8 @@ def _format_dates(entry: SnapshotEntry, *, has_months: bool) -> str:
     if entry.start_date is None:
         return end or ""
     start = format_date(entry.start_date)
-    return start if start == end else f"{start} – {end or 'Present'}"
+    is_upcoming = end is None and entry.start_date > f"{today:%Y-%m}"
+    return start if is_upcoming or start == end else f"{start} – {end or 'Present'}"
 
 
 def _build_letter(snapshot: Snapshot, lines: list[DraftLine], letter_date: date) -> LetterDocument:

@@ -5,7 +5,7 @@ import uuid
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from proofline.analysis.postings.coverage import Evidence, is_denial, starts_with_negation
+from proofline.analysis.postings.coverage import Evidence, is_denial, is_negative_answer
 from proofline.analysis.postings.questions import PlannedQuestion, plan_questions
 from proofline.analysis.postings.requirements import Requirement
 from proofline.analysis.postings.subjects import Subject, find_subjects
@@ -44,7 +44,7 @@ def review_posting(session: Session, *, posting: Posting) -> tuple[Evidence, lis
     for question in session.scalars(select(Question).filter_by(user_id=posting.user_id)):
         answer = text_by_fact_id.get(question.fact_id or "")
         # "No, but I have used Excel" is a fact about Excel and a denial of the subject.
-        if question.fact_id is None or (answer and starts_with_negation(answer)):
+        if question.fact_id is None or (answer and is_negative_answer(answer)):
             declined_terms.extend(question.terms)
         elif answer:
             answered_subjects.append(tuple(question.terms))

@@ -45,6 +45,14 @@ def test_two_titles_share_one_employer_heading(client, fact_base):
     ]
 
 
+def test_job_that_has_not_started_is_not_printed_as_present(client, fact_base):
+    save_facts(client, jobs=[build_job(employer="Dunmore", startDate="2027-06", endDate=None)])
+
+    draft = finish_draft(client, post_draft(client, letterDate="2027-03-01"))
+
+    assert list_sections(draft, "minimal")[0]["entries"][0]["roles"][0]["dates"] == "Jun 2027"
+
+
 def test_letter_carries_the_device_date(client, fact_base):
     draft = finish_draft(client, post_draft(client, letterDate="2027-03-01"))
 

@@ -81,8 +81,11 @@ def test_typed_denial_is_not_stored_as_fact(client, runtime, posting, answer):
     assert [item["subject"] for item in client.get("/declined-skills").json()] == ["SQL"]
 
 
-def test_answer_that_denies_subject_leaves_gap(client, posting):
-    updated = put_answer(client, posting, "SQL", "No SQL, but I built Excel reports").json()
+@pytest.mark.parametrize(
+    "answer", ["No SQL, but I built Excel reports", "I would love to learn but have never used it"]
+)
+def test_answer_that_denies_subject_leaves_gap(client, posting, answer):
+    updated = put_answer(client, posting, "SQL", answer).json()
 
     assert updated["requirements"][0]["coverage"] == "gap"
     assert list_subjects(updated) == ["A/B testing"]

@@ -41,8 +41,13 @@ def test_read_returns_preview(client):
 
     assert (posting["title"], posting["company"]) == ("Product Manager Intern", "Northwind")
     assert posting["location"] == "Seattle, WA"
-    assert {"SQL", "A/B testing", "Pricing strategy"} <= set(posting["keywords"])
-    assert 8 <= len(posting["keywords"]) <= 15
+
+
+def test_read_returns_keywords(client):
+    keywords = read_link(client)["keywords"]
+
+    assert {"SQL", "A/B testing", "Pricing strategy"} <= set(keywords)
+    assert 8 <= len(keywords) <= 15
 
 
 def test_read_accepts_words_around_link(client):

@@ -12,6 +12,10 @@ from proofline.analysis.postings.vocabulary import compile_patterns, load_data, 
 Coverage = Literal["covered", "gap", "not_checked"]
 
 _NEGATION = compile_patterns("subjects", "negations")
+_OWN_NEGATION = compile_patterns("subjects", "own_negations")
+_AFFIRMATION = compile_patterns("subjects", "affirmations")
+_HIGH_LEVEL = compile_patterns("subjects", "high_levels")
+_LOW_LEVEL = compile_patterns("subjects", "low_levels")
 _DENIAL_WORDS = load_words("subjects", "denial_words")
 _PATTERN_BY_TERM = {term: compile_patterns("evidence", term) for term in load_data("evidence")}
 _INDUSTRIES = frozenset(load_data("prompts")["terms_by_kind"]["industry"])
@@ -27,6 +31,7 @@ _MIN_PHRASE_WORD_SHARE = 0.75
 class _Statement:
     terms: frozenset[str]
     stems: frozenset[str]
+    low_level_terms: frozenset[str]
 
 
 class Evidence:
@@ -53,6 +58,12 @@ class Evidence:
             includes_subject(subject, answered) for answered in self._answered_subjects
         )
 
+    def has_low_level(self, subject: Subject) -> bool:
+        """Return whether the facts limit each shown alternative, as in "French (basic)"."""
+        shown_terms = self._terms.intersection(subject)
+        limited_terms = set().union(*(item.low_level_terms for item in self._statements))
+        return bool(shown_terms) and shown_terms <= limited_terms
+
     def _shows_alternative(self, term: str) -> bool:
         # In "sales or consulting" one word names a line of work, which "grew sales" does not show.
         if term.isalpha() and term.islower() and not get_skill_kind(term):
@@ -72,7 +83,10 @@ def check_coverage(requirement: str, evidence: Evidence) -> Coverage:
     if not all(map(evidence.shows_subject, subjects)):
         return "gap"
     # A fact shows a skill, but not for how many years it was used.
-    return "covered" if subjects and not _YEARS.search(requirement) else "not_checked"
+    if not subjects or _YEARS.search(requirement):
+        return "not_checked"
+    is_below_level = _HIGH_LEVEL.search(requirement) and any(map(evidence.has_low_level, subjects))
+    return "not_checked" if is_below_level else "covered"
 
 
 def includes_subject(subject: Subject, other: Subject) -> bool:
@@ -87,14 +101,22 @@ def is_denial(answer: str, subject: Subject) -> bool:
     return is_negative and words <= _DENIAL_WORDS
 
 
-def starts_with_negation(answer: str) -> bool:
-    return bool(_NEGATION.search(" ".join(answer.split()[:3])))
+def is_negative_answer(answer: str) -> bool:
+    """Return whether answer does not affirm its question, as in "Keen to, but I never have"."""
+    if _AFFIRMATION.match(answer):
+        return False
+    return bool(_NEGATION.search(" ".join(answer.split()[:3])) or _OWN_NEGATION.search(answer))
 
 
 def _analyze_text(text: str) -> _Statement:
     affirmed_text = "\n".join(_NEGATION.split(clause)[0] for clause in _CLAUSE_BREAK.split(text))
     implied = {term for term, pattern in _PATTERN_BY_TERM.items() if pattern.search(affirmed_text)}
-    return _Statement(find_terms(affirmed_text) | implied, _stem_content_words(affirmed_text))
+    low_level_text = "\n".join(filter(_LOW_LEVEL.search, affirmed_text.split(",")))
+    return _Statement(
+        terms=find_terms(affirmed_text) | implied,
+        stems=_stem_content_words(affirmed_text),
+        low_level_terms=find_terms(low_level_text),
+    )
 
 
 def _stem_content_words(text: str) -> frozenset[str]:
