@@ -1,6 +1,7 @@
 import {ScrollView, View} from 'react-native';
 import {useThemedStyles} from '../../theme';
 import {Touchable} from '../buttons/Touchable';
+import {FontScaleLimit} from '../text/FontScaleLimit';
 import {Text} from '../text/Text';
 
 /** `options` is `[{value, label, right?}]`. Tabs share the width unless `scrollable`. */
@@ -43,7 +44,7 @@ export function UnderlineTabs({options, value, onChange, scrollable = false, sty
           {tabs}
         </ScrollView>
       ) : (
-        tabs
+        <FontScaleLimit>{tabs}</FontScaleLimit>
       )}
     </View>
   );

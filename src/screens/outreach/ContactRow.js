@@ -49,12 +49,18 @@ export function ContactRow({contact, isPending, onEdit, onToggleReplied}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  contact: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs},
+  contact: {
+    flexGrow: 1,
+    flexBasis: '55%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 10,
+  },
   texts: {flex: 1, alignItems: 'flex-start', gap: 2},
   toggle: {
     minHeight: sizes.touchTarget,
-    maxWidth: '40%',
     justifyContent: 'center',
     borderRadius: radii.badge,
   },
