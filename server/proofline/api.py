@@ -1,3 +1,6 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
@@ -14,6 +17,7 @@ from proofline.credits import router as credits
 from proofline.drafts import router as drafts
 from proofline.drafts import word_router as word_export
 from proofline.facts import router as facts
+from proofline.facts.parser_process import start_idle_process
 from proofline.postings import router as postings
 from proofline.runtime import Runtime
 from proofline.searches import router as searches
@@ -35,11 +39,18 @@ def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
+@asynccontextmanager
+async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+    start_idle_process()
+    yield
+
+
 def create_app(runtime: Runtime) -> FastAPI:
     app = FastAPI(
         title="Proofline API",
         version="0.1.0",
         openapi_url=None,
+        lifespan=manage_lifespan,
         generate_unique_id_function=get_operation_id,
         responses={
             "4XX": {"model": ErrorResponse, "description": "Refused request"},

@@ -69,6 +69,11 @@ _executor = ThreadPoolExecutor(MAX_PROCESS_COUNT, thread_name_prefix="resume-par
 _idle_processes: LifoQueue[ParserProcess] = LifoQueue()
 
 
+def start_idle_process() -> None:
+    """Start a child without waiting for it, so that the first upload finds its imports done."""
+    _idle_processes.put(_acquire_process())
+
+
 async def parse_in_subprocess(
     source: bytes | str, *, timeout_seconds: float = TIMEOUT_SECONDS
 ) -> ParsedResume:

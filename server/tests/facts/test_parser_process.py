@@ -2,6 +2,7 @@ import asyncio
 
 import psutil
 import pytest
+from fastapi.testclient import TestClient
 
 from proofline.analysis.resumes import ResumeParseError
 from proofline.facts.parser_process import parse_in_subprocess
@@ -67,3 +68,14 @@ def test_replaces_idle_child_that_exited():
     kill_parser_processes()
 
     assert len(asyncio.run(parse_in_subprocess(TEXT)).jobs) == 1
+
+
+def test_first_upload_uses_child_that_api_started(app):
+    kill_parser_processes()
+
+    with TestClient(app):
+        started_processes = list_parser_processes()
+        asyncio.run(parse_in_subprocess(TEXT))
+
+    assert len(started_processes) == 1
+    assert list_parser_processes() == started_processes
