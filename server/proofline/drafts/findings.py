@@ -1,9 +1,10 @@
 """Runs the rule checker against a snapshot, and converts findings for storage and the API."""
 
-from dataclasses import asdict
+from dataclasses import asdict, replace
 from typing import Any
 
-from proofline.analysis.tracing import CitedFact, LineKind, PostingContext, check_line
+from proofline.analysis.tracing import CitedFact, Finding, LineKind, PostingContext, check_line
+from proofline.drafts.denials import find_denied_skills
 from proofline.drafts.schemas import FindingResponse
 from proofline.drafts.snapshot import Snapshot
 from proofline.models.drafts import PIVOT_SECTIONS, ChangeType, DraftLine, Section
@@ -65,18 +66,33 @@ def check_text(
     cited_ids: list[str],
     entry_id: str | None = None,
 ) -> list[StoredFinding]:
-    citations = resolve_citations(snapshot, cited_ids)
     entry = snapshot.entries_by_id.get(entry_id or "")
-    findings = check_line(
-        text,
-        kind=kind,
-        facts=citations,
-        posting=PostingContext(
-            snapshot.company, snapshot.role_title, snapshot.keywords, snapshot.posting_text
-        ),
-        unknown_citation_count=len(cited_ids) - len(citations),
-        printed_under=entry.organization if entry else None,
+    posting = PostingContext(
+        snapshot.company, snapshot.role_title, snapshot.keywords, snapshot.posting_text
     )
+
+    def run_rules(ids: list[str]) -> list[Finding]:
+        citations = resolve_citations(snapshot, ids)
+        return check_line(
+            text,
+            kind=kind,
+            facts=citations,
+            posting=posting,
+            unknown_citation_count=len(ids) - len(citations),
+            printed_under=entry.organization if entry else None,
+        )
+
+    if kind.is_resume:
+        cited_ids = [item for item in cited_ids if item not in snapshot.motivation_ids]
+    findings = run_rules(cited_ids) + find_denied_skills(snapshot, text, cited_ids=cited_ids)
+    attributed_ids = [item for item in cited_ids if item not in snapshot.additional_ids]
+    if entry and not findings and attributed_ids != cited_ids:
+        # "Skills: Tableau" does not show that Tableau was used in this job.
+        message = f"Your facts don't say that this was at {entry.organization}."
+        findings = [
+            replace(finding, message=message, is_definite=True)
+            for finding in run_rules(attributed_ids)
+        ]
     return [asdict(finding) for finding in findings]
 
 

@@ -53,6 +53,14 @@ class Snapshot(BaseModel):
     def facts_by_id(self) -> dict[str, SnapshotFact]:
         return {fact.id: fact for fact in self.facts}
 
+    @cached_property
+    def additional_ids(self) -> frozenset[str]:
+        return frozenset(fact.id for fact in self.facts if fact.entry_id is None)
+
+    @cached_property
+    def motivation_ids(self) -> frozenset[str]:
+        return frozenset(fact.id for fact in self.facts if fact.is_motivation)
+
     def get_section(self, entry_id: str | None) -> Section:
         return self.entries_by_id[entry_id].section if entry_id else Section.ADDITIONAL
 

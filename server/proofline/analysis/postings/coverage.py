@@ -12,6 +12,7 @@ from proofline.analysis.postings.vocabulary import compile_patterns, load_data, 
 Coverage = Literal["covered", "gap", "not_checked"]
 
 _NEGATION = compile_patterns("subjects", "negations")
+_ASPIRATION = compile_patterns("subjects", "aspirations")
 _OWN_NEGATION = compile_patterns("subjects", "own_negations")
 _AFFIRMATION = compile_patterns("subjects", "affirmations")
 _HIGH_LEVEL = compile_patterns("subjects", "high_levels")
@@ -109,7 +110,8 @@ def is_negative_answer(answer: str) -> bool:
 
 
 def _analyze_text(text: str) -> _Statement:
-    affirmed_text = "\n".join(_NEGATION.split(clause)[0] for clause in _CLAUSE_BREAK.split(text))
+    clauses = (_NEGATION.split(clause)[0] for clause in _CLAUSE_BREAK.split(text))
+    affirmed_text = "\n".join(_ASPIRATION.split(clause)[0] for clause in clauses)
     implied = {term for term, pattern in _PATTERN_BY_TERM.items() if pattern.search(affirmed_text)}
     low_level_text = "\n".join(filter(_LOW_LEVEL.search, affirmed_text.split(",")))
     return _Statement(
