@@ -1,4 +1,11 @@
-import {createOnboardedUser, openApp, POSTING_URLS, startDraft, test} from './support';
+import {
+  createOnboardedUser,
+  DRAFT_TIMEOUT_MS,
+  openApp,
+  POSTING_URLS,
+  startDraft,
+  test,
+} from './support';
 import {closeSheet, failRequests, holdRequests, openTab, pressButton} from './support/actions';
 import {createDraft} from './support/data';
 
@@ -65,6 +72,30 @@ test('review and its sheets', async ({page, context, capture}) => {
   await closeSheet(page);
   await context.setOffline(true);
   await capture('review-offline', 'Offline.');
+});
+
+test('an unsupported edit, a revision and approval', async ({page, capture}) => {
+  await page.routeWebSocket(/progress$/, () => {});
+  await createDraft(user);
+  await openApp(page, user);
+  await pressButton(page, /^Northwind/);
+  await page.getByText('posting keywords').waitFor({timeout: DRAFT_TIMEOUT_MS});
+  await pressButton(page, /^Changed: /);
+  await pressButton(page, 'Edit');
+  await page.getByLabel('Your wording', {exact: true}).fill('Cut delivery time 25% with Python');
+  await pressButton(page, 'Save');
+  await capture('edit-confirmation', 'Is this true as written?');
+  await pressButton(page, 'Use it just here');
+  await closeSheet(page);
+  await pressButton(page, 'Request revision');
+  await pressButton(page, 'Lead with results.');
+  const releaseRequests = await holdRequests(page, '/drafts/*');
+  await pressButton(page, 'Use my revision');
+  await capture('revising', 'Working on your revision');
+  releaseRequests();
+  await capture('review-revised', /^Your wording$/);
+  await pressButton(page, 'Approve all');
+  await capture('approved', 'Export your documents below');
 });
 
 test('review while loading and after an error', async ({page, capture}) => {

@@ -17,3 +17,10 @@ test('settings, privacy and deletion', async ({page, context, capture}) => {
   await context.setOffline(true);
   await capture('delete-account-offline', 'Type DELETE to confirm');
 });
+
+test('an ended session', async ({page, capture}) => {
+  const user = await createOnboardedUser();
+  await user.call('DELETE', '/account');
+  await openApp(page, user);
+  await capture('session-ended', 'Your session has ended.');
+});

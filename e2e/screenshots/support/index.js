@@ -27,7 +27,7 @@ async function saveVariants(page, pathPrefix, scrollTarget) {
     await page.waitForTimeout(RENDER_DURATION_MS);
     await scrollTarget?.evaluate(element => element.scrollIntoView({block: 'center'}));
     const filePath = `${pathPrefix}-${colorScheme}-${viewport.width}.png`;
-    await page.screenshot({path: filePath});
+    await page.screenshot({path: filePath, animations: 'disabled'});
     if (colorScheme === 'light') {
       expect.soft(await page.evaluate(listLayoutProblems), filePath).toEqual([]);
     }
