@@ -1,6 +1,9 @@
 import {render, screen} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
 import {getGenericPassword} from 'react-native-keychain';
+// Loaded here, so that transforming the whole app does not count towards a test's timeout.
+import '../registerApp';
+import './createDeviceServices';
 
 // Only the libraries, which need their native halves, are mocked. The adapters are the real ones.
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
@@ -38,6 +41,8 @@ test('renders the sign-in screen when the keychain holds no token', async () => 
 test.each(['http://api.proofline.example', ''])('refuses the server address %p', apiUrl => {
   process.env.PROOFLINE_API_URL = apiUrl;
   jest.resetModules();
+  jest.doMock('../registerApp', () => ({}));
+  jest.doMock('./createDeviceServices', () => ({}));
 
   expect(() => require('../../index')).toThrow('PROOFLINE_API_URL must start with https://');
 });
