@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from proofline.core.limits import MAX_FACTS, MAX_JOBS
 from proofline.core.schemas import ApiModel, Id, LineText, OptionalName, PartialDate, PastedText
@@ -8,7 +8,8 @@ from proofline.models.facts import FactSource, JobKind
 
 MAX_LINKS = 10
 
-SortIndex = Annotated[int, Field(ge=0, lt=2**30)]
+# The clamp leaves room below the bound for the indexes of facts that are appended later.
+SortIndex = Annotated[int, Field(ge=0, lt=2**30), AfterValidator(lambda index: min(index, 2**29))]
 Ids = Annotated[list[Id], Field(max_length=MAX_FACTS + 2 * MAX_JOBS)]
 
 

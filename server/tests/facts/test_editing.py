@@ -185,3 +185,11 @@ def test_fact_past_limit_is_refused(client):
     save_facts(client, additional=[build_fact() for _ in range(MAX_FACTS)])
 
     assert get_error_code(client, additional=[build_fact()]) == "too_many_facts"
+
+
+def test_fact_can_follow_the_highest_sort_index(client):
+    save_facts(client, additional=[build_fact("First", sortIndex=2**30 - 1)])
+
+    fact_base = save_facts(client, additional=[build_fact("Second")])
+
+    assert list_texts(fact_base["additional"]) == ["First", "Second"]
