@@ -24,6 +24,7 @@ class ErrorResponse(ApiModel):
 
 
 Id = Annotated[str, StringConstraints(pattern=r"^[0-9a-f-]{36}$")]
+IdempotencyKey = Annotated[str, StringConstraints(min_length=8, max_length=64)]
 Name = Annotated[str, StringConstraints(min_length=1, max_length=MAX_NAME_CHARACTERS)]
 OptionalName = Annotated[str, StringConstraints(max_length=MAX_NAME_CHARACTERS)]
 LineText = Annotated[str, StringConstraints(min_length=1, max_length=MAX_LINE_CHARACTERS)]

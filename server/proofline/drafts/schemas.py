@@ -1,13 +1,11 @@
 from datetime import date, datetime
-from typing import Annotated, Literal, Self
+from typing import Literal, Self
 
 from pydantic import Field, model_validator
 
-from proofline.core.schemas import ApiModel, Id, LineText
+from proofline.core.schemas import ApiModel, Id, IdempotencyKey, LineText
 from proofline.models.applications import Layout
 from proofline.models.drafts import ChangeType, Decision, DraftStatus, DraftStep, Section
-
-IdempotencyKey = Annotated[str, Field(min_length=8, max_length=64)]
 
 
 class DraftRequest(ApiModel):

@@ -4,8 +4,7 @@ from typing import Annotated
 from pydantic import Field
 
 from proofline.accounts.schemas import Targets
-from proofline.core.schemas import ApiModel
-from proofline.drafts.schemas import IdempotencyKey
+from proofline.core.schemas import ApiModel, IdempotencyKey
 
 
 class SearchRequest(ApiModel):

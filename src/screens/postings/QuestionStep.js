@@ -20,6 +20,9 @@ import {useUnsavedEditsGuard} from '../../hooks/useUnsavedEditsGuard';
 import {createAnswerSchema} from './createAnswerSchema';
 import {PromptField} from './PromptField';
 
+// A fact is read without its question, so a bare "Yes" would support no line.
+const SEVERAL_WORDS = /\S\s+\S+\s+\S/;
+
 /** Each option's `entryIds` says where the server stores the answer. */
 function buildEntryOptions({jobs, education}, t) {
   const isConfirmed = entry => entry.confirmed;
@@ -68,7 +71,12 @@ export function QuestionStep({
   // No job is preselected, since a default would file the answer under the wrong employer.
   const form = useFormik({
     initialValues: {answer: '', entry: null},
-    validationSchema: object({answer: createAnswerSchema(t)}),
+    validationSchema: object({
+      answer: createAnswerSchema(t).matches(SEVERAL_WORDS, {
+        message: t('question.tooShort'),
+        excludeEmptyString: true,
+      }),
+    }),
     onSubmit: ({answer, entry}) => (entry ? saveAnswer(answer, entry) : setIsChoosingEntry(true)),
   });
   const hasAnswer = Boolean(form.values.answer.trim());

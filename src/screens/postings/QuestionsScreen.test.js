@@ -118,3 +118,12 @@ test('saves the motivation and then drafts', async () => {
   });
   expect(navigation.getCurrentRoute().name).toBe(ROUTES.Drafting);
 });
+
+test('asks for a sentence in place of a bare yes', async () => {
+  await renderQuestions(['SQL']);
+  fireEvent.changeText(screen.getByLabelText('Your answer'), 'Yes');
+
+  await pressAndSettle('Confirm as a fact');
+
+  expect(screen.getByText(/^Say what you did in a short sentence/)).toBeOnTheScreen();
+});
