@@ -23,7 +23,9 @@ export function App({services}) {
   }, [services, store]);
 
   // Returning the promise would delay the first screen until the queue has synced.
-  const resumeQueuedMutations = () => {
+  const handleCacheRestored = () => {
+    // Writes are throttled, so the stored data can lack the last changes before the app closed.
+    queryClient.invalidateQueries({refetchType: 'none'});
     queryClient.resumePausedMutations();
   };
 
@@ -31,7 +33,7 @@ export function App({services}) {
     <PersistQueryClientProvider
       client={queryClient}
       persistOptions={persistOptions}
-      onSuccess={resumeQueuedMutations}>
+      onSuccess={handleCacheRestored}>
       <AppProviders services={services} store={store}>
         <ErrorBoundary onError={services.crashReporting.recordError}>
           <RootNavigator />
