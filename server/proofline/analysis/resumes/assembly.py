@@ -1,13 +1,16 @@
 """Turns sections into the parsed resume."""
 
 from proofline.analysis.resumes.contact import EMAIL_PATTERN, parse_contact
-from proofline.analysis.resumes.entries import Entry, build_entries
+from proofline.analysis.resumes.entries import build_entries
+from proofline.analysis.resumes.grouping import Entry
 from proofline.analysis.resumes.lines import Line
 from proofline.analysis.resumes.models import JobKind, ParsedEducation, ParsedJob, ParsedResume
 from proofline.analysis.resumes.roles import score_education_words, score_job_words
 from proofline.analysis.resumes.sections import Section
 from proofline.analysis.resumes.vocabulary import (
+    DEGREE_WORDS,
     SCHOOL_WORDS,
+    fold_text,
     is_sentence_case,
     split_words,
     starts_with_action_verb,
@@ -27,6 +30,8 @@ def assemble_resume(sections: list[Section]) -> ParsedResume:
             _add_education(resume, section.lines)
         elif section.kind == "additional" and not _is_contact_section(section, resume):
             _add_additional(resume, section, contact_lines)
+        elif section.kind == "summary" and not has_experience_heading and _has_jobs(section.lines):
+            _add_jobs(resume, section.lines, "experience")
         elif section.kind == "summary":
             contact_lines += [line for line in section.lines if _is_contact_line(line)]
             resume.other_lines += [
@@ -66,14 +71,18 @@ def _add_unknown_section(resume: ParsedResume, section: Section, has_experience:
         resume.other_lines += [line.flat_text for line in section.lines]
 
 
+def _has_jobs(lines: list[Line]) -> bool:
+    # A cover letter also has a title, a company and a date, but no date range.
+    entries = build_entries(lines, score_job_words)
+    return any(entry.role and entry.dates and not entry.dates.is_lone_date for entry in entries)
+
+
 def _add_headless_jobs(resume: ParsedResume, lines: list[Line]) -> list[Line]:
     """Add the jobs of a resume without an Experience heading. Return the lines above them."""
     start = max(
         (index + 1 for index, line in enumerate(lines) if _is_contact_line(line)), default=0
     )
-    entries = build_entries(lines[start:], score_job_words)
-    # A cover letter also has a title, a company and a date, but no date range.
-    if not any(entry.role and entry.dates and not entry.dates.is_lone_date for entry in entries):
+    if not _has_jobs(lines[start:]):
         return lines
     _add_jobs(resume, lines[start:], "experience")
     return lines[:start]
@@ -85,7 +94,7 @@ def _add_jobs(resume: ParsedResume, lines: list[Line], kind: JobKind) -> None:
     # Under 'Leadership', text that belongs to no entry is still a fact about the person.
     unassigned_lines = resume.additional if kind == "activity" else resume.other_lines
     for entry in entries:
-        resume.other_lines += entry.notes
+        resume.other_lines += _list_unused_dates(entry) + entry.notes
         if not (entry.role or entry.organization):
             unassigned_lines += _get_header_texts(entry) + [line.flat_text for line in entry.body]
             continue
@@ -103,9 +112,17 @@ def _add_jobs(resume: ParsedResume, lines: list[Line], kind: JobKind) -> None:
 
 def _get_header_texts(entry: Entry) -> list[str]:
     """Return the dates and location of an entry that has no name."""
-    dates = entry.dates
-    texts = [entry.location, dates and " – ".join(dict.fromkeys([dates.start, dates.end or ""]))]
-    return [text for text in texts if text]
+    return [text for text in (entry.location, entry.dates and entry.dates.text) if text]
+
+
+def _list_unused_dates(entry: Entry) -> list[str]:
+    """Return the ranges that are not the role's, such as the overall dates at its organization."""
+    used_range = (entry.dates.start, entry.dates.end) if entry.dates else None
+    return [
+        ", ".join(filter(None, [_get_text(entry.organization), dates.text]))
+        for dates in entry.stated_dates
+        if (dates.start, dates.end) != used_range
+    ]
 
 
 def _is_unmarked_bullet(line: Line, section_has_markers: bool) -> bool:
@@ -117,7 +134,8 @@ def _is_unmarked_bullet(line: Line, section_has_markers: bool) -> bool:
 
 
 def _add_education(resume: ParsedResume, lines: list[Line]) -> None:
-    for entry in build_entries(lines, score_education_words):
+    for entry in build_entries(list(map(_remove_degree_label, lines)), score_education_words):
+        resume.other_lines += _list_unused_dates(entry)
         details = entry.notes + [line.flat_text for line in entry.body]
         if not (entry.role or entry.organization):
             resume.other_lines += _get_header_texts(entry) + details
@@ -132,6 +150,15 @@ def _add_education(resume: ParsedResume, lines: list[Line]) -> None:
             education.start_date = None if entry.dates.is_lone_date else entry.dates.start
             education.end_date = entry.dates.end
         resume.education.append(education)
+
+
+def _remove_degree_label(line: Line) -> Line:
+    """Remove a margin label that its row repeats, as in 'BS  Rice University, BS in Physics'."""
+    label, *words = line.text.split()
+    is_label = fold_text(label) in DEGREE_WORDS and label in words and not line.is_bullet
+    remainder = line.slice_text(len(label))
+    is_school_next = score_education_words(remainder.text.partition(",")[0]) < 0
+    return remainder if is_label and is_school_next else line
 
 
 def _is_school_name(text: str) -> bool:

@@ -5,9 +5,14 @@ from dataclasses import dataclass, field, replace
 from statistics import median_high
 
 from proofline.analysis.resumes.dates import find_date_ranges, is_date_only
-from proofline.analysis.resumes.fields import Header, split_headers
+from proofline.analysis.resumes.fields import (
+    Header,
+    extract_unlisted_cities,
+    split_description,
+    split_headers,
+)
 from proofline.analysis.resumes.lines import Line
-from proofline.analysis.resumes.locations import is_location
+from proofline.analysis.resumes.locations import is_known_city, is_location
 from proofline.analysis.resumes.roles import CERTAIN_SCORE, WordScorer
 from proofline.analysis.resumes.vocabulary import is_sentence_case, starts_with_action_verb
 
@@ -15,6 +20,7 @@ MAX_HEADER_LENGTH = 220
 # In points.
 MIN_OUTDENT = 3
 MAX_SENTENCE_CASE_ROLE_WORD_COUNT = 5
+MAX_TITLE_WORD_COUNT = 8
 LABEL_PATTERN = re.compile(r"(?P<label>[A-Za-z][\w &/'’.-]{1,40}):(?:\s|$)")
 FIELD_LABEL_PATTERN = re.compile(
     r"(?:company|employer|organi[sz]ation|(?:job )?title|role|position|designation|duration|dates?"
@@ -36,28 +42,49 @@ class Block:
 
 def split_blocks(lines: list[Line], score_words: WordScorer) -> list[Block]:
     blocks = [Block()]
+    has_markers = any(line.is_bullet for line in lines)
+    location_styles = {
+        line.style
+        for line in lines
+        if is_location(line.text, allow_unknown_city=False)
+        and (line.style.size or is_known_city(line.text.partition(",")[0]))
+    }
     for source_line in _unmark_headers(lines, score_words):
         for line in _split_mixed_line(source_line, score_words):
             block = blocks[-1]
-            follows_dates = (
-                len(block.headers) > 1 and not block.body and not block.headers[-1].texts
-            )
+            follows_dates = _ends_with_dates(block, line.style in location_styles)
             headers = _read_headers(line, score_words, follows_dates=follows_dates)
             if not headers:
                 block.body.append(line)
             elif block.body and _has_only_details(headers) and _lacks(block, headers[0]):
                 block.headers += headers
-            elif not block.headers or any(_is_statement(item) for item in block.body):
+            elif not block.headers or _has_statement(block, has_markers):
                 blocks.append(Block(headers))
             else:
                 block.headers[-1].prose += block.body
                 block.body = []
                 block.headers += headers
+    extract_unlisted_cities([header for block in blocks for header in block.headers])
     return [block for block in blocks if block.headers or block.body]
 
 
-def _is_statement(line: Line) -> bool:
-    return line.is_bullet or starts_with_action_verb(line.text)
+def _ends_with_dates(block: Block, has_location_lines: bool) -> bool:
+    """Whether the next line is where `block`'s location is expected: below its dates."""
+    if block.body or not block.headers:
+        return False
+    last = block.headers[-1]
+    if last.texts:
+        return has_location_lines and last.dates is not None and last.location is None
+    return len(block.headers) > 1
+
+
+def _has_statement(block: Block, section_has_markers: bool) -> bool:
+    """Whether `block`'s body is its work, unlike 'Listed retailer' below an employer's name."""
+    may_be_description = section_has_markers and len(block.headers) == len(block.body) == 1
+    return any(
+        line.is_bullet or (starts_with_action_verb(line.text) and not may_be_description)
+        for line in block.body
+    )
 
 
 def _has_only_details(headers: list[Header]) -> bool:
@@ -134,6 +161,8 @@ def _read_headers(line: Line, score_words: WordScorer, *, follows_dates: bool) -
     if line.is_bullet or len(line.text) > MAX_HEADER_LENGTH or LINK_PATTERN.fullmatch(line.text):
         return []
     headers = split_headers(line, follows_dates=follows_dates)
+    for header in headers:
+        _extract_restyled_descriptions(header)
     first_text = next((text for header in headers for text in header.texts), None)
     if first_text is None:
         return headers
@@ -157,6 +186,18 @@ def _read_headers(line: Line, score_words: WordScorer, *, follows_dates: bool) -
     return headers
 
 
+def _extract_restyled_descriptions(header: Header) -> None:
+    """Keep the words of the description in 'ACME, maker of anvils' from deciding what ACME is."""
+    for index, text in enumerate(header.texts):
+        name, description = split_description(text)
+        is_set_apart = name.text.isupper() or (
+            name.style.is_bold and name.style != text.styles[-2:][0]
+        )
+        if description and is_set_apart and is_sentence_case(description.strip("()")):
+            header.texts[index] = name
+            header.descriptions.append(description)
+
+
 def _is_labelled_header(line: Line, score_words: WordScorer) -> bool:
     """Whether a line such as 'Acme: Analyst, 2019 – 2020' is a header, unlike 'Tools: SQL'."""
     label, _, value = line.text.partition(":")
@@ -171,7 +212,8 @@ def _is_prose(text: Line, score_words: WordScorer) -> bool:
         return True
     word_count = len(text.text.split())
     is_role = score_words(lead) >= CERTAIN_SCORE
-    if starts_with_action_verb(lead) and word_count > 2 and not is_role:
+    is_title = is_role and (text.style.is_bold or len(lead.split()) <= MAX_TITLE_WORD_COUNT)
+    if starts_with_action_verb(lead) and word_count > 2 and not is_title:
         ends_in_lowercase = text.text.rpartition(" ")[2].islower()
         return is_sentence_case(text.text.partition(" (")[0]) or ends_in_lowercase or word_count > 8
     if is_role and score_words(lead.partition(" ")[0]) >= CERTAIN_SCORE and len(lead) < 70:

@@ -58,8 +58,7 @@ def parse_contact(lines: list[Line]) -> tuple[ParsedContact, list[str]]:
             contact.full_name = f"{contact.full_name} {cell.text}"
         elif not contact.city and (city := _find_city(cell.text)):
             contact.city = city
-            street = cell.text.partition(city)[0]
-            other_lines += [cell.flat_text] if street else []
+            other_lines += [cell.flat_text] if cell.text != city else []
         elif fold_text(cell.text) != fold_text(name_cell.text if name_cell else ""):
             other_lines.append(cell.flat_text)
     return contact, other_lines
@@ -130,6 +129,7 @@ def _could_be_name(text: str) -> bool:
         and not re.search(r"[\d@:/&]", text)
         and text.count(",") < 2
         and not is_location(text)
+        and not (is_sentence_case(text) and text.endswith("."))
     )
 
 

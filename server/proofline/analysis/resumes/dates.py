@@ -57,6 +57,7 @@ class DateRange:
     end: str | None
     start_index: int
     end_index: int
+    text: str
 
     @property
     def is_lone_date(self) -> bool:
@@ -91,7 +92,7 @@ def _build_date_range(match: re.Match[str]) -> DateRange:
         start = _parse_yearless_start(match["period"], start)
     if match["last"] and end:
         start, end = sorted((start, end))
-    return DateRange(start, end, match.start(), match.end())
+    return DateRange(start, end, match.start(), match.end(), match[0])
 
 
 def _parse_yearless_start(period: str, end: str) -> str:

@@ -9,24 +9,29 @@ from proofline.analysis.resumes.lines import Line
 from proofline.analysis.resumes.locations import (
     find_delimited_location,
     find_undelimited_location,
+    is_city_with_state_code,
     is_known_city,
     is_location,
+    is_region,
 )
 from proofline.analysis.resumes.vocabulary import (
     DEGREE_WORDS,
     FUNCTION_WORDS,
     LEGAL_SUFFIXES,
+    SCHOOL_WORDS,
     TITLE_WORDS,
     fold_text,
     is_sentence_case,
     split_words,
 )
 
-FIELD_SEPARATOR_PATTERN = re.compile(r"\t| ?[|│¦] ?| [·•∙●▪◆⋅@] | // | :: ")
+FIELD_SEPARATOR_PATTERN = re.compile(r"\t| ?[|│¦] ?| [·•∙●▪◆⋅@] | // | :: |(?P<dash> [-–—] )")
 EDGE_PUNCTUATION = " \t,;:|·•-–—/"
 DATE_BOUNDARY_CHARACTERS = "\t,;:|·•()[]-–—."
-DESCRIPTION_START_PATTERN = re.compile(r" \(| [-–—] |[–—]|: |, (?=an? )")
+DESCRIPTION_START_PATTERN = re.compile(r" \(| [-–—] |[–—]|: |, ")
 LEADER_PATTERN = re.compile(r"[._…]{3,}$")
+LOCATION_LABEL = "Location: "
+MAX_GROUP_WORD_COUNT = 4
 
 
 @dataclass
@@ -72,15 +77,15 @@ def _build_header(line: Line, dates: DateRange | None, follows_dates: bool = Fal
     parts = [line]
     if dates:
         parts = [line.slice_text(0, dates.start_index), line.slice_text(dates.end_index)]
-    cells = [cell for part in parts for cell in _split_cells(part)]
+    cells = [_remove_location_label(cell) for part in parts for cell in _split_cells(part)]
     is_location_line = follows_dates and all(
         not cell.style.is_bold and is_location(cell.text) for cell in cells
     )
     for index, cell in enumerate(cells):
         is_detail = index > 0 or is_location_line
         if DURATION_PATTERN.fullmatch(cell.text):
-            continue
-        if _is_location_cell(cell, is_detail=is_detail, has_siblings=len(cells) > 1):
+            header.descriptions.append(cell.text)
+        elif _is_location_cell(cell, is_detail=is_detail, has_siblings=len(cells) > 1):
             header.location = ", ".join(filter(None, [header.location, cell.text.strip("()")]))
         else:
             header.texts.append(cell)
@@ -89,15 +94,22 @@ def _build_header(line: Line, dates: DateRange | None, follows_dates: bool = Fal
     return header
 
 
+def _remove_location_label(cell: Line) -> Line:
+    return cell.slice_text(len(LOCATION_LABEL)) if cell.text.startswith(LOCATION_LABEL) else cell
+
+
 def _is_location_cell(cell: Line, *, is_detail: bool, has_siblings: bool) -> bool:
     """`is_detail` says that `cell` is where a location is expected: after a name or a date."""
+    if is_detail and is_city_with_state_code(cell.text):
+        return True
     if not is_location(cell.text, allow_unknown_city=is_detail):
         return False
     if is_detail or has_siblings:
         return is_detail or "," in cell.text
     # Alone in its line, 'Stripe Seattle, WA' has the form of a city with a two-word name.
     is_name_with_city = (
-        cell.text.count(",") == 1
+        not cell.style.size
+        and cell.text.count(",") == 1
         and not is_known_city(cell.text.partition(",")[0])
         and find_undelimited_location(cell.text) is not None
     )
@@ -108,10 +120,18 @@ def _split_cells(line: Line) -> list[Line]:
     cells = []
     start = 0
     for separator in FIELD_SEPARATOR_PATTERN.finditer(line.text):
+        if separator["dash"] and not _ends_with_location(line.text[start : separator.start()]):
+            continue
         cells.append(trim_field(line.slice_text(start, separator.start())))
         start = separator.end()
     cells.append(trim_field(line.slice_text(start)))
     return [cell for cell in cells if any(char.isalnum() for char in cell.text)]
+
+
+def _ends_with_location(text: str) -> bool:
+    """Whether the dash after `text` separates fields, as in 'Acme, Austin, TX – Analyst'."""
+    start = find_delimited_location(text)
+    return start is not None and "," in text[start + 1 :]
 
 
 def trim_field(line: Line) -> Line:
@@ -129,6 +149,9 @@ def _extract_trailing_location(header: Header) -> None:
         start = find_delimited_location(text.text)
         if start is None:
             start = find_undelimited_location(text.text)
+            # A file keeps the gap or the change of style before a city, so 'UC Davis' has none.
+            if start is not None and text.style.size and "," not in text.text[start:]:
+                start = start if text.style != text.styles[-1] else None
         if start is None:
             continue
         name, location = trim_field(text.slice_text(0, start)), trim_field(text.slice_text(start))
@@ -137,9 +160,27 @@ def _extract_trailing_location(header: Header) -> None:
             return
 
 
+def extract_unlisted_cities(headers: list[Header]) -> None:
+    """Where a section's cities follow names after a space, read 'Acme Tartu, Estonia' that way."""
+    if not any(
+        f"{text.text} {header.location}" in header.line.text
+        for header in headers
+        for text in header.texts
+    ):
+        return
+    for header in headers:
+        if not (header.texts and header.location and is_region(header.location)):
+            continue
+        name = header.texts[-1]
+        text = f"{name.text}, {header.location}"
+        if text in header.line.text and (start := find_undelimited_location(text)) is not None:
+            header.texts[-1], header.location = name.slice_text(0, start), text[start:].strip()
+
+
 def _is_part_of_name(name: Line, location: Line) -> bool:
     """Whether a place belongs to a name, as in 'Director, India' or 'Bank of Ohio, Akron'."""
-    if "," in location.text or fold_text(location.text) == "remote":
+    is_repeated = fold_text(name.text).endswith(fold_text(location.text))
+    if "," in location.text or fold_text(location.text) == "remote" or is_repeated:
         return False
     last_part_words = split_words(name.text.rpartition(",")[2])
     is_role = not (TITLE_WORDS | DEGREE_WORDS).isdisjoint(last_part_words)
@@ -151,16 +192,37 @@ def _is_part_of_name(name: Line, location: Line) -> bool:
     return is_same_style and (is_role or is_campus) and not name.text.isupper()
 
 
-def split_description(name: Line) -> tuple[Line, str | None]:
-    """Split 'Acme (a maker of anvils)' into the organization's name and its description."""
+def split_description(name: Line, *, is_role: bool = False) -> tuple[Line, str | None]:
+    """Split 'Acme (a maker of anvils)' into the name and its description.
+
+    A role keeps a tail that may be its group, as in 'Analyst – Leveraged Finance'.
+    """
     for separator in DESCRIPTION_START_PATTERN.finditer(name.text):
         head = trim_field(name.slice_text(0, separator.start()))
         tail = trim_field(name.slice_text(separator.start()))
-        if not head.text or not tail.text or fold_text(tail.text) in LEGAL_SUFFIXES:
+        if (
+            not head.text
+            or not tail.text
+            or fold_text(tail.text.partition(" ")[0].rstrip(",")) in LEGAL_SUFFIXES
+        ):
             continue
-        is_restyled = head.style != tail.styles[len(tail.text) // 2] and " " in tail.text
+        # An opening bracket may still have the name's style.
+        is_restyled = " " in tail.text and head.styles[-1] != tail.styles[1]
         is_recased = head.text.isupper() and not tail.text.isupper() and " " in tail.text
         has_article = tail.text.lstrip("(").startswith(("a ", "an "))
-        if has_article or is_sentence_case(tail.text.strip("()")) or is_restyled or is_recased:
+        is_prose = is_sentence_case(tail.text.strip("()").partition(" (")[0])
+        if separator[0] == ", ":
+            is_unbolded = is_restyled and head.style.is_bold and not tail.style.is_bold
+            is_description = not is_role and (
+                has_article or is_unbolded or (is_recased and is_prose)
+            )
+        elif is_role:
+            is_long = len(tail.text.split()) > MAX_GROUP_WORD_COUNT
+            is_remark = is_long and tail.text[0] == "(" and tail.text[1].islower()
+            is_description = is_remark or (is_prose and (is_restyled or is_long))
+        else:
+            is_recased = is_recased and SCHOOL_WORDS.isdisjoint(split_words(tail.text))
+            is_description = has_article or is_prose or is_restyled or is_recased
+        if is_description:
             return head, tail.text
     return name, None

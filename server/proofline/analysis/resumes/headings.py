@@ -18,10 +18,11 @@ AFFIX_PATTERN = re.compile(r"^0?\d\W|\b(?:continued|cont['’]?d|cont)\W*$|\([^(
 # Only capitals tell a heading that ends in 'leadership' from a sub-heading within a job.
 OPEN_HEADING_PATTERN = re.compile(
     r"(?:(?:[A-Z][\w-]*,?|and|&|/) ){1,4}"
-    r"(?:Experience|EXPERIENCE|LEADERSHIP|ACTIVITIES|INVOLVEMENT|SKILLS|INTERESTS):?"
+    r"(?:Experience|EXPERIENCE|LEADERSHIP|ACTIVITIES|INVOLVEMENT|SKILLS|INTERESTS"
+    r"|MILITARY SERVICE):?"
 )
 SUBHEADING_PATTERN = re.compile(
-    r"(?:key|select(?:ed)?) (?!experience)"
+    r"(?:key|select(?:ed)?|notable|representative|major|sample) (?!experience)"
     r"|responsibilities|achievements|accomplishments|highlights",
     re.IGNORECASE,
 )

@@ -61,6 +61,8 @@ class Line:
     box: Box | None = None
     # The section of the preceding line ends here, as at the top of a sidebar.
     starts_column: bool = False
+    # In pasted text, where it sets the row apart from the paragraph above.
+    follows_blank_row: bool = False
 
     @property
     def style(self) -> Style:

@@ -38,6 +38,14 @@ def is_known_city(text: str) -> bool:
     return text.removeprefix("greater ").removesuffix(" area") in CITIES
 
 
+def is_city_with_state_code(text: str) -> bool:
+    """Whether `text` is like 'College Place, WA', whose first word also occurs in names."""
+    city, _, code = text.partition(", ")
+    is_short_name = city.istitle() and len(city.split()) == 2 and "&" not in city
+    is_organization = fold_text(city.rpartition(" ")[2]) in NON_CITY_WORDS
+    return code in REGION_CODES and is_short_name and not is_organization
+
+
 def is_location(text: str, *, allow_unknown_city: bool = True) -> bool:
     """Whether all of `text` is one or more locations, such as 'Austin, TX / London'.
 

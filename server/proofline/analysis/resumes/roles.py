@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Callable
+from itertools import chain, groupby
 from statistics import mean
 
 from proofline.analysis.resumes.fields import Header, trim_field
@@ -23,6 +24,7 @@ WordScorer = Callable[[str], float]
 # A score of at least this magnitude is evidence enough without the field's formatting.
 CERTAIN_SCORE = 2
 FORMAT_WEIGHT = 0.9
+MAX_ACRONYM_LENGTH = 4
 # An organization's name usually contains none of the listed words, and a role usually does.
 UNKNOWN_WORDS_SCORE = -0.7
 PHRASE_SEPARATOR_PATTERN = re.compile(r",|\(|\)|/| [-–—] |[–—:;]| (?:of|for|to|in|at|and|&) ")
@@ -56,9 +58,10 @@ def score_job_words(text: str) -> float:
 
 def score_education_words(text: str) -> float:
     words = split_words(text)
-    if not DEGREE_WORDS.isdisjoint(words[:2]):
+    if not DEGREE_WORDS.isdisjoint(words[:2]) or (len(words) == 3 and words[-1] == "mba"):
         return 3
-    if not SCHOOL_WORDS.isdisjoint(words):
+    # 'Tech' names a school only in the form of 'Georgia Tech'.
+    if not SCHOOL_WORDS.isdisjoint(words) or words[1:] == ["tech"]:
         return -3
     return 0 if DEGREE_WORDS.isdisjoint(words) else 2
 
@@ -72,35 +75,49 @@ class FieldScorer:
     def __init__(self, header_groups: list[list[Header]], score_words: WordScorer) -> None:
         self.score_words = score_words
         scores_by_format: dict[object, list[float]] = defaultdict(list)
-        for headers in header_groups:
+        for headers in chain.from_iterable(map(_split_at_date_lines, header_groups)):
             fields = [(text, header) for header in headers for text in header.texts]
-            scores = [score_words(text.text) for text, _ in fields]
+            scores = [score_words(_get_leading_run(text)) for text, _ in fields]
             if len(fields) == 2:
                 # The field beside a role is an organization, and the reverse.
                 scores = [scores[0] - scores[1], scores[1] - scores[0]]
             for (text, header), score in zip(fields, scores, strict=True):
-                scores_by_format[_get_format(text, header)].append(score)
+                for is_uppercase in {None, _is_uppercase(text)}:
+                    scores_by_format[_get_format(text, header), is_uppercase].append(score)
         self._format_scores = {key: mean(scores) for key, scores in scores_by_format.items()}
 
     def score_field(self, text: Line, header: Header) -> float:
         word_score = self.score_words(text.text)
-        format_score = self._format_scores.get(_get_format(text, header), 0)
+        format_score = self._format_scores[_get_format(text, header), _is_uppercase(text)]
         if abs(word_score) >= CERTAIN_SCORE:
             return word_score + format_score * FORMAT_WEIGHT
         return word_score / 2 + format_score + UNKNOWN_WORDS_SCORE
 
 
+def _split_at_date_lines(headers: list[Header]) -> list[list[Header]]:
+    """Separate entries that no bullet separates, where each has a line of only dates."""
+    date_line_count = sum(bool(header.dates and not header.texts) for header in headers)
+    if date_line_count < 2:
+        return [headers]
+    return [list(run) for _, run in groupby(headers, key=lambda header: bool(header.texts))]
+
+
 def _get_format(text: Line, header: Header) -> object:
     is_first = text is header.texts[0]
     has_dates, has_location = header.dates is not None, header.location is not None
-    return (
-        text.style,
-        text.text.isupper(),
-        is_first,
-        has_dates,
-        has_location,
-        "\t" in header.line.text,
-    )
+    return text.style, is_first, has_dates, has_location, "\t" in header.line.text
+
+
+def _is_uppercase(text: Line) -> bool | None:
+    """Return None for an acronym such as 'RN' or 'IBM', whose capitals are not a format."""
+    is_acronym = all(len(word) <= MAX_ACRONYM_LENGTH for word in text.text.split())
+    return None if is_acronym and text.text.isupper() else text.text.isupper()
+
+
+def _get_leading_run(text: Line) -> str:
+    """Return the part of `text` in its first style, which is the part that its format describes."""
+    changes = (index for index, style in enumerate(text.styles) if style[:2] != text.style[:2])
+    return text.text[: next(changes, None)]
 
 
 def split_role_and_organization(

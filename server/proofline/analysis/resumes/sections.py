@@ -14,6 +14,8 @@ from proofline.analysis.resumes.vocabulary import is_sentence_case
 
 ENTRY_KINDS = ("experience", "education", "activity")
 MAX_UNKNOWN_HEADING_WORD_COUNT = 5
+LOOKAHEAD_LINE_COUNT = 8
+MAX_HEADER_LINE_COUNT = 3
 # Text that is copied from a PDF loses the gap between a margin label and its first row.
 RUN_IN_LABEL_PATTERN = re.compile(
     r"(?:education|experience|community|personal|additional)(?= [A-Z\d])"
@@ -44,17 +46,20 @@ def split_sections(lines: list[Line]) -> list[Section]:
     formats = _find_heading_formats(labels)
     exclusive_formats = _find_exclusive_formats(lines, formats)
     sections = [Section(None)]
-    for line, label, next_line in zip(lines, labels, [*lines[1:], None], strict=True):
+    for index, (line, label) in enumerate(zip(lines, labels, strict=True)):
+        next_lines = lines[index + 1 : index + 1 + LOOKAHEAD_LINE_COUNT]
         if line.starts_column:
             sections.append(Section(None))
         section = sections[-1]
         kind = classify_heading(label.text)
         if kind is not None:
-            is_heading = _judge_by_context(line, label, next_line, section)
+            is_heading = _judge_by_context(line, label, next_lines, section)
             if is_heading is None:
                 is_heading = _has_heading_format(line, label, section, formats)
         else:
-            is_heading = bool(section.heading) and _is_unknown_heading(line, exclusive_formats)
+            is_between_entries = _is_between_entries(line, section, next_lines)
+            allowed_formats = formats if is_between_entries else exclusive_formats
+            is_heading = bool(section.heading) and _is_unknown_heading(line, allowed_formats)
         if not is_heading:
             section.lines.append(line)
             continue
@@ -156,22 +161,34 @@ def _is_entry_header(line: Line) -> bool:
 
 
 def _judge_by_context(
-    line: Line, label: Line, next_line: Line | None, section: Section
+    line: Line, label: Line, next_lines: list[Line], section: Section
 ) -> bool | None:
     """Whether `label` is a heading, if its neighbors in an Experience section settle that."""
-    if section.kind != "experience" or next_line is None or line.is_bullet:
+    if section.kind != "experience" or not next_lines or line.is_bullet:
         return None
+    next_line = next_lines[0]
     kind = classify_heading(label.text)
     remainder = line.text[len(label.text) :].strip()
     if kind not in ("education", "activity"):
         # 'Summer Internship' has dates beside it, and 'Deal Experience' has bullets below it.
         is_title = is_date_only(remainder) or is_location(remainder)
-        is_subheading = kind == "experience" and not remainder and next_line.is_bullet
+        is_in_job = kind == "experience" or _continues_with_job(next_lines)
+        is_subheading = is_in_job and not remainder and next_line.is_bullet
         return False if is_title or is_subheading else None
     is_bare = not remainder and label.text[0].isupper() and label.text[-1].isalpha()
     opens_entry = not next_line.is_bullet and not is_sentence_case(next_line.text)
     is_heading = is_bare and opens_entry and section.lines and section.lines[-1].is_bullet
     return True if is_heading and not SUBHEADING_PATTERN.match(label.text) else None
+
+
+def _continues_with_job(lines: list[Line]) -> bool:
+    """Whether a job's header follows the bullets that open `lines`, before any other heading."""
+    header_lines = [line for line in lines if not line.is_bullet][:MAX_HEADER_LINE_COUNT]
+    if any(classify_heading(_get_label(line).text) or ": " in line.text for line in header_lines):
+        return False
+    ranges = [dates for line in header_lines for dates in find_date_ranges(line.text)]
+    has_title = any(score_job_words(line.text) > 0 for line in header_lines)
+    return has_title and any(not dates.is_lone_date for dates in ranges)
 
 
 def _has_heading_format(
@@ -203,11 +220,25 @@ def _has_heading_format(
     return is_alone and (is_as_prominent or label_format.is_uppercase or label_format.is_bold)
 
 
-def _is_unknown_heading(line: Line, exclusive_formats: set[HeadingFormat]) -> bool:
+def _is_between_entries(line: Line, section: Section, next_lines: list[Line]) -> bool:
+    """Whether `line`, in capitals, follows a bullet and precedes an organization in its format."""
+    follows_bullet = bool(section.lines) and section.lines[-1].is_bullet
+    if not (follows_bullet and next_lines and line.text.isupper()):
+        return False
+    if SUBHEADING_PATTERN.match(line.text):
+        return False
+    name, tab, details = next_lines[0].text.partition("\t")
+    is_complete_name = score_job_words(name) <= 0 and score_job_words(line.text) == 0
+    has_details = bool(tab) and (is_location(details) or is_date_only(details))
+    is_same_format = _get_format(_get_label(next_lines[0])) == _get_format(line)
+    return is_complete_name and has_details and is_same_format
+
+
+def _is_unknown_heading(line: Line, formats: set[HeadingFormat]) -> bool:
     return (
-        _get_format(line) in exclusive_formats
+        _get_format(line) in formats
         and not line.is_bullet
         and len(line.text) > 4
         and len(line.text.split()) <= MAX_UNKNOWN_HEADING_WORD_COUNT
-        and not re.search(r"[\t|@\d]|: ", line.text)
+        and not re.search(r"[\t|@\d(]|: ", line.text)
     )

@@ -62,3 +62,17 @@ def test_reads_table_row_across_its_cells(document):
     resume = parse_resume_file(save_docx(document))
 
     assert list_headers(resume)[1] == ("Birch", "Intern", "2018", "2018")
+
+
+def test_unknown_heading_in_format_of_employers_opens_a_section():
+    document = Document()
+    for heading, name in [("EXPERIENCE", "ALDER"), ("AFTER HOURS", "BIRCH")]:
+        document.add_paragraph().add_run(heading).bold = True
+        document.add_paragraph().add_run(f"{name}\tAustin, TX").bold = True
+        document.add_paragraph("Treasurer\t2019 – 2021")
+        document.add_paragraph("Kept the books", "List Bullet")
+
+    resume = parse_resume_file(save_docx(document))
+
+    assert [(job.kind, job.employer) for job in resume.jobs][1] == ("activity", "BIRCH")
+    assert resume.other_lines == ["AFTER HOURS"]

@@ -77,3 +77,31 @@ def test_reads_page_that_is_stored_sideways():
 
 def test_skips_malformed_operators():
     assert list_headers(parse_page("/Missing Do", "1 0 cm", "BT Td ET")) == EXPECTED_HEADERS
+
+
+def test_year_alone_on_last_row_ends_its_bullet():
+    text = "Cleared the backlog of delayed orders at every regional warehouse by December"
+    page = [*draw_job_header(), draw_text(72, 124, "•"), draw_text(84, 124, text)]
+
+    resume = parse_resume_file(build_pdf([*page, draw_text(84, 136, "2023")]))
+
+    assert resume.jobs[0].bullets == [f"{text} 2023"]
+
+
+def test_glyph_drawn_after_its_row_keeps_its_position():
+    # In 10 pt Helvetica, 'Saved ' is 31.13 points wide and '£' is 5.56.
+    row = [draw_text(84, 124, "Saved "), draw_text(120.69, 124, "40M"), draw_text(115.13, 124, "£")]
+
+    resume = parse_resume_file(build_pdf([*draw_job_header(), draw_text(72, 124, "•"), *row]))
+
+    assert resume.jobs[0].bullets == ["Saved £40M"]
+
+
+def test_running_header_of_two_rows_is_removed():
+    header = [draw_text(72, 36, "Maya Castillo"), draw_text(72, 48, "Austin, TX | m@example.com")]
+    second_title = [draw_text(72, 72, "Analyst"), draw_text(480, 72, "2019 – 2022")]
+
+    resume = parse_resume_file(build_pdf(header + draw_job_header()[1:], header + second_title))
+
+    assert [job.employer for job in resume.jobs] == ["Alder Logistics", "Alder Logistics"]
+    assert resume.other_lines == []

@@ -64,7 +64,7 @@ def test_reads_contact_details():
     assert resume.contact == ParsedContact(
         "Maya Lee", "maya@example.com", "+33 6 12 34 56 78", "Boston, MA", ["linkedin.com/in/maya"]
     )
-    assert resume.other_lines == ["CFA"]
+    assert resume.other_lines == ["CFA", "Boston, MA 02163"]
 
 
 def test_phone_below_contact_heading_is_not_part_of_heading():

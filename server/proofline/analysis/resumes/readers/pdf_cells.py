@@ -20,6 +20,7 @@ CELL_GAP = 0.95
 TAB_GAP = 1.25
 BASELINE_TOLERANCE = 0.45
 MAX_LETTER_SPACING = 0.5
+MAX_ROW_GLYPH_COUNT = 200
 # TeX's older font encoding draws an accent as a separate glyph over the next letter.
 COMBINING_ACCENTS = dict(
     zip("´`¨˜ˆ¸ˇ˚˘", "\u0301\u0300\u0308\u0303\u0302\u0327\u030c\u030a\u0306", strict=True)
@@ -44,6 +45,7 @@ class Cell:
 
 
 def build_cells(glyphs: list[Glyph]) -> list[Cell]:
+    glyphs = _reorder_fallback_glyphs(glyphs)
     _restore_hyphens(glyphs)
     runs: list[list[Glyph]] = []
     space_indexes: list[set[int]] = []
@@ -64,6 +66,28 @@ def build_cells(glyphs: list[Glyph]) -> list[Cell]:
     return list(
         {(cell.text, round(cell.left), round(cell.baseline)): cell for cell in cells}.values()
     )
+
+
+def _reorder_fallback_glyphs(glyphs: list[Glyph]) -> list[Glyph]:
+    """LibreOffice draws a glyph that the font lacks, such as '₹', after the rest of its row."""
+    ordered: list[Glyph] = []
+    for glyph in glyphs:
+        is_behind = bool(ordered) and glyph.right <= ordered[-1].left + WORD_GAP * glyph.style.size
+        ordered.insert(_find_gap_index(ordered, glyph) if is_behind else len(ordered), glyph)
+    return ordered
+
+
+def _find_gap_index(glyphs: list[Glyph], glyph: Glyph) -> int:
+    """Return the index of the gap in the last row that `glyph` fills, or the end of `glyphs`."""
+    tolerance = WORD_GAP * glyph.style.size
+    for index in range(len(glyphs) - 1, max(0, len(glyphs) - MAX_ROW_GLYPH_COUNT), -1):
+        before, after = glyphs[index - 1], glyphs[index]
+        if abs(after.baseline - glyph.baseline) > tolerance:
+            break
+        starts_gap = abs(glyph.left - before.right) < tolerance and _is_adjacent(before, glyph)
+        if starts_gap and glyph.left < glyph.right < after.left + tolerance:
+            return index
+    return len(glyphs)
 
 
 def _restore_hyphens(glyphs: list[Glyph]) -> None:

@@ -2,15 +2,16 @@
 
 from itertools import pairwise
 
-from proofline.analysis.resumes.dates import is_date_only
+from proofline.analysis.resumes.dates import find_date_ranges, is_date_only
 from proofline.analysis.resumes.headings import classify_heading
 from proofline.analysis.resumes.lines import MARKER_PATTERN, Span
-from proofline.analysis.resumes.locations import is_location
+from proofline.analysis.resumes.locations import find_delimited_location, is_known_city, is_location
 from proofline.analysis.resumes.readers.pdf_cells import TAB_GAP, Cell
-from proofline.analysis.resumes.vocabulary import FUNCTION_WORDS
+from proofline.analysis.resumes.vocabulary import DEGREE_WORDS, FUNCTION_WORDS, split_words
 
 # In points.
 ALIGNMENT_TOLERANCE = 2.5
+MAX_SIZE_DIFFERENCE = 2.5
 # In font sizes.
 MAX_LEADING = 1.7
 MAX_COLUMN_GAP = 2.2
@@ -20,7 +21,7 @@ MAX_WRAPPED_ROW_COUNT = 3
 def join_wrapped_cells(rows: list[list[Cell]]) -> list[list[Cell]]:
     """Move each continuation into the cell above it, and return the rows that keep a cell."""
     for index, row in enumerate(rows):
-        if len(row) < 2:
+        if len(row) == 1 and not find_date_ranges(row[0].text):
             continue
         rows_below = rows[index + 1 : index + 1 + MAX_WRAPPED_ROW_COUNT]
         # Margin cells go first: a row that they leave empty has no fields of its own.
@@ -46,8 +47,12 @@ def _completes_value(text: str, next_text: str) -> bool:
     return (
         is_date_only(joined_text)
         or classify_heading(joined_text) is not None
-        or (is_location(joined_text) and not is_location(text))
+        or (is_location(joined_text) and not is_location(text) and not _is_full_location(next_text))
     )
+
+
+def _is_full_location(text: str) -> bool:
+    return is_location(text) and "," in text and is_known_city(text.partition(",")[0])
 
 
 def _join_text_cell(cell: Cell, neighbor: Cell, rows_below: list[list[Cell]]) -> None:
@@ -69,6 +74,8 @@ def _is_cut_off(cell: Cell, lower: Cell, neighbor: Cell) -> bool:
     """Whether `cell` ends where it does because `lower`'s first word would touch `neighbor`."""
     if cell.text.rpartition(" ")[2] in FUNCTION_WORDS or cell.text[-1] in ",|–—-":
         return True
+    if find_delimited_location(cell.text) is not None or _starts_field(lower, cell):
+        return False
     word_share = (len(lower.text.split(" ")[0]) + 1) / len(lower.text)
     word_right = cell.right + word_share * (lower.right - lower.left)
     is_full = word_right > neighbor.left - MAX_COLUMN_GAP * cell.size
@@ -77,10 +84,20 @@ def _is_cut_off(cell: Cell, lower: Cell, neighbor: Cell) -> bool:
     return is_full and has_column_gap and cell.spans[-1].style == lower.spans[0].style
 
 
+def _starts_field(lower: Cell, cell: Cell) -> bool:
+    """Whether `lower` is a degree, a dated role or other text that does not continue `cell`."""
+    return (
+        (cell.text.isupper() and not lower.text.isupper())
+        or not DEGREE_WORDS.isdisjoint(split_words(lower.text)[:1])
+        or any(not dates.is_lone_date for dates in find_date_ranges(lower.text))
+    )
+
+
 def _is_below(cell: Cell, lower: Cell, baseline: float) -> bool:
     offsets = (lower.left - cell.left, lower.right - cell.right)
     is_aligned = any(abs(offset) < ALIGNMENT_TOLERANCE for offset in (*offsets, sum(offsets)))
-    return is_aligned and lower.baseline - baseline < MAX_LEADING * cell.size
+    is_same_size = abs(lower.size - cell.size) < MAX_SIZE_DIFFERENCE
+    return is_aligned and is_same_size and lower.baseline - baseline < MAX_LEADING * cell.size
 
 
 def _append_cell(cell: Cell, lower: Cell) -> None:

@@ -4,9 +4,10 @@ import re
 from collections import Counter, defaultdict
 from collections.abc import Callable
 from dataclasses import replace
+from itertools import pairwise
 
 from proofline.analysis.resumes.dates import find_date_ranges, is_date_only
-from proofline.analysis.resumes.headings import classify_heading
+from proofline.analysis.resumes.headings import SUBHEADING_PATTERN, classify_heading
 from proofline.analysis.resumes.lines import SOFT_HYPHEN, Line
 from proofline.analysis.resumes.locations import (
     find_delimited_location,
@@ -26,6 +27,7 @@ HYPHENS = "-‐‑"
 SPLIT_NUMBER_PATTERN = re.compile(r"\d-\n\d")
 LABEL_PATTERN = re.compile(r"[A-Z][\w &/'’-]{1,30}:(?:\s|$)")
 CONTACT_PATTERN = re.compile(r"\S@\S|https?://|www\.|\.com/|\d{3}[ .-]\d{4}")
+ABBREVIATION_END_PATTERN = re.compile(r", (?:D\.C|INC|LTD)\.$")
 # In points.
 ALIGNMENT_TOLERANCE = 2.5
 SIZE_TOLERANCE = 0.6
@@ -36,6 +38,7 @@ MAX_LEADING_RATIO = 1.9
 # No page fits more characters in a row, so longer rows prove that a text is not hard-wrapped.
 MAX_ROW_LENGTH = 160
 MIN_WRAPPED_ROW_LENGTH = 50
+MAX_DATES_LENGTH = 24
 
 # Receives the first and last row of a paragraph, and the row that may continue it.
 ContinuationTest = Callable[[Line, Line, Line], bool]
@@ -48,22 +51,27 @@ def join_text_lines(rows: list[Line], *, may_be_wrapped: bool = True) -> list[Li
     """
     row_length = max((len(row.text) for row in rows if "\t" not in row.text), default=0)
     headings = _find_heading_rows(rows)
-    is_hard_wrapped = MIN_WRAPPED_ROW_LENGTH <= row_length <= MAX_ROW_LENGTH and any(
-        _starts_in_lowercase(row)
-        and not row.is_bullet
+    has_wrapped_row = any(
+        not row.is_bullet
         and row.text not in headings
-        and " " in row.text
-        for row in rows
+        and _starts_in_lowercase(row)
+        and (" " in row.text or len(last.text) > 0.85 * row_length)
+        for last, row in pairwise(rows)
+    )
+    is_hard_wrapped = MIN_WRAPPED_ROW_LENGTH <= row_length <= MAX_ROW_LENGTH and (
+        has_wrapped_row or any(map(_has_undelimited_dates, rows))
     )
 
     def is_continuation(first: Line, last: Line, row: Line) -> bool:
-        if not row.is_bullet and is_date_only(f"{last.text} {row.text}"):
+        if _completes_dates(last, row):
             return True
         if not _could_continue(first, last, row) or row.text in headings:
             return False
         needed_length = len(last.text) + len(row.text.split(" ")[0])
         if _starts_in_lowercase(row) or _ends_mid_sentence(last):
             return first.is_bullet or (is_sentence_case(last.text) and needed_length > 40)
+        if row.follows_blank_row:
+            return False
         is_full = needed_length > 0.85 * row_length and row_length <= MAX_ROW_LENGTH
         is_likely = is_hard_wrapped or not row.text[0].isalpha() or row.text.endswith(".")
         return may_be_wrapped and is_full and is_likely and _continues_full_row(first, last, row)
@@ -83,10 +91,12 @@ def join_pdf_lines(rows: list[Line], *, is_hyphenated: bool) -> list[Line]:
     header_lefts = {
         round(row.box.left)
         for row in rows
-        if row.box and not row.is_bullet and _ends_with_date(row)
+        if row.box and not row.is_bullet and _ends_with_dates_field(row)
     }
 
     def is_continuation(first: Line, last: Line, row: Line) -> bool:
+        if _completes_dates(last, row):
+            return True
         if not (first.box and last.box and row.box and _could_continue(first, last, row)):
             return False
         size = row.style.size
@@ -139,6 +149,17 @@ def _join_rows(
     return [_merge_rows(paragraph, document_words, is_hyphenated) for paragraph in paragraphs]
 
 
+def _completes_dates(last: Line, row: Line) -> bool:
+    """Whether `row` is only the end of a date or a range that starts at the end of `last`."""
+    if row.is_bullet or last.is_bullet or len(row.text) > MAX_DATES_LENGTH:
+        return False
+    text = f"{last.text} {row.text}"
+    return any(
+        dates.start_index < len(last.text) and dates.end_index >= len(text.rstrip(")"))
+        for dates in find_date_ranges(text)
+    )
+
+
 def _could_continue(first: Line, last: Line, row: Line) -> bool:
     if row.is_bullet or row.starts_column or "\t" in row.text:
         return False
@@ -152,7 +173,8 @@ def _could_continue(first: Line, last: Line, row: Line) -> bool:
 
 def _continues_full_row(first: Line, last: Line, row: Line) -> bool:
     """Decide for a capitalized `row` after a `last` row that had no room for its first word."""
-    if _looks_like_entry_header(row) or LABEL_PATTERN.match(row.text):
+    is_subheading = SUBHEADING_PATTERN.match(row.text) and not row.text.endswith(".")
+    if is_subheading or _looks_like_entry_header(row) or LABEL_PATTERN.match(row.text):
         return False
     if not first.is_bullet and (
         len(last.text) < MIN_WRAPPED_NAME_LENGTH or _looks_like_entry_header(last)
@@ -167,7 +189,7 @@ def _continues_full_row(first: Line, last: Line, row: Line) -> bool:
 
 def _looks_like_entry_header(row: Line) -> bool:
     text = row.text
-    if is_sentence_case(text) or text.endswith("."):
+    if is_sentence_case(text) or (text.endswith(".") and not ABBREVIATION_END_PATTERN.search(text)):
         return False
     return (
         "\t" in text
@@ -191,6 +213,19 @@ def _find_heading_rows(rows: list[Line]) -> set[str]:
 def _ends_with_date(row: Line) -> bool:
     return not is_sentence_case(row.text) and any(
         dates.end_index >= len(row.text) - 1 for dates in find_date_ranges(row.text)
+    )
+
+
+def _ends_with_dates_field(row: Line) -> bool:
+    """Whether `row` is a dated header, unlike the end of a bullet such as 'in May 2021'."""
+    has_range = any(not dates.is_lone_date for dates in find_date_ranges(row.text))
+    return _ends_with_date(row) and (has_range or "\t" in row.text or row.text.endswith(")"))
+
+
+def _has_undelimited_dates(row: Line) -> bool:
+    """Whether only a space precedes `row`'s final dates, as in text that is copied from a PDF."""
+    return _ends_with_dates_field(row) and any(
+        re.search(r"\w $", row.text[: dates.start_index]) for dates in find_date_ranges(row.text)
     )
 
 
