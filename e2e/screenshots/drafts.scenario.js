@@ -31,6 +31,8 @@ test('a running draft', async ({page, capture}) => {
   await startDraft(page, user, POSTING_URLS.slow);
   await page.getByLabel('Writing your resume and letter, in progress').waitFor();
   await capture('running');
+  await page.getByText('taking longer than usual').waitFor({timeout: DRAFT_TIMEOUT_MS});
+  await capture('slow');
 });
 
 test('a cancelled draft', async ({page, capture}) => {
@@ -106,4 +108,18 @@ test('review while loading and after an error', async ({page, capture}) => {
   await capture('review-loading');
   releaseRequests();
   await capture('review-error', "We couldn't load this");
+});
+
+test('a failed revision', async ({page, capture}) => {
+  await createDraft(user);
+  await openApp(page, user);
+  await pressButton(page, /^Northwind/);
+  await page.getByText('posting keywords').waitFor({timeout: DRAFT_TIMEOUT_MS});
+  // The development model fails for this company.
+  const [{postingId}] = await user.call('GET', '/applications');
+  await user.call('PATCH', `/postings/${postingId}`, {company: 'Faultline Systems'});
+  await pressButton(page, 'Request revision');
+  await pressButton(page, 'Lead with results.');
+  await pressButton(page, 'Use my revision');
+  await capture('revision-failed', 'The revision failed');
 });

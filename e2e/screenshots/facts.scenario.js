@@ -1,5 +1,5 @@
 import {chooseFile, RESUME_PATHS} from '../support/resumes';
-import {createOnboardedUser, openApp, test} from './support';
+import {createOnboardedUser, openApp, POSTING_URLS, test} from './support';
 import {closeSheet, failRequests, holdRequests, openTab, pressButton} from './support/actions';
 import {addJobs, LONG_NAMES} from './support/data';
 
@@ -56,4 +56,14 @@ test('loading and error', async ({page, capture}) => {
   await capture('loading');
   releaseRequests();
   await capture('error', "We couldn't load this");
+});
+
+test('a declined skill', async ({page, capture}) => {
+  const user = await createOnboardedUser();
+  const {posting} = await user.call('POST', '/postings/read', {url: POSTING_URLS.ordinary});
+  const [question] = posting.questions;
+  await user.call('PUT', `/postings/${posting.id}/questions/${question.id}`, {answer: null});
+  await openApp(page, user);
+  await openTab(page, 'Facts');
+  await capture('declined-skills', 'Ask again');
 });
