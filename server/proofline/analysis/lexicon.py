@@ -94,7 +94,7 @@ def stem_word(word: str) -> str:
     return str(snowballstemmer.stemmer("english").stemWord(word))
 
 
-def _tokenize(text: str) -> list[_Token]:
+def _tokenize_text(text: str) -> list[_Token]:
     return [
         _Token("and" if match[0] == "&" else match[0].casefold(), *match.span())
         for match in _TOKEN.finditer(text)
@@ -102,7 +102,7 @@ def _tokenize(text: str) -> list[_Token]:
 
 
 def _join_stems(text: str) -> str:
-    return f" {' '.join(stem_word(token.text) for token in _tokenize(text))} "
+    return f" {' '.join(stem_word(token.text) for token in _tokenize_text(text))} "
 
 
 def _remove_inflection(word: str) -> str:
@@ -121,7 +121,7 @@ def _build_key(words: tuple[str, ...]) -> tuple[str, ...]:
 
 def _find_all_matches(text: str) -> Iterator[SkillMatch]:
     index = _load_index()
-    tokens = _tokenize(text)
+    tokens = _tokenize_text(text)
     for first_index, first in enumerate(tokens):
         words: tuple[str, ...] = ()
         for last_index in range(first_index, len(tokens)):
@@ -176,7 +176,7 @@ def _load_index() -> _Index:
     kind_by_term: dict[str, SkillKind] = {}
     for spelling in _read_spellings():
         kind_by_term[spelling.term] = spelling.kind
-        words = tuple(token.text for token in _tokenize(spelling.text))
+        words = tuple(token.text for token in _tokenize_text(spelling.text))
         spellings_by_key.setdefault(_build_key(words), []).append(spelling)
         prefixes.update(words[:length] for length in range(1, len(words)))
     return _Index(spellings_by_key, frozenset(prefixes), kind_by_term)

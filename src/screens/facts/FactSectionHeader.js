@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, SectionLabel} from '../../components';
+import {Button, SectionLabel, Text} from '../../components';
 import {spacing} from '../../theme';
 
 /** The label of the Facts tab's `cards` of one entry `type`, with Reorder and Add. */
@@ -30,12 +30,20 @@ export function FactSectionHeader({type, cards, editor}) {
     </>
   );
   return (
-    <SectionLabel right={actions} style={styles.header}>
-      {t(`sections.${type}`)}
-    </SectionLabel>
+    <>
+      <SectionLabel right={actions} style={styles.header}>
+        {t(`sections.${type}`)}
+      </SectionLabel>
+      {cards.length === 0 ? (
+        <Text variant="caption" color="textSecondary" style={styles.emptyText}>
+          {t('emptySection')}
+        </Text>
+      ) : null}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   header: {columnGap: 0, marginBottom: spacing.xs},
+  emptyText: {marginTop: -spacing.sm, marginBottom: spacing.xl},
 });

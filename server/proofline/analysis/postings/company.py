@@ -55,7 +55,7 @@ def get_domain_label(host: str) -> str:
     return labels[-1] if labels else host.partition(".")[0]
 
 
-def _compact(text: str) -> str:
+def _compact_name(text: str) -> str:
     return _NON_ALPHANUMERIC.sub("", text.casefold())
 
 
@@ -72,7 +72,7 @@ def _rank_stated_names(text: str) -> list[str]:
 
 
 def _matches_label(name: str, label: str) -> bool:
-    compact_name, compact_label = _compact(name), _compact(label)
+    compact_name, compact_label = _compact_name(name), _compact_name(label)
     initials = "".join(word[0] for word in name.split() if word[0].isupper()).casefold()
     shorter, longer = sorted((compact_name, compact_label), key=len)
     return initials == compact_label or (len(shorter) > 3 and shorter in longer)
@@ -80,7 +80,7 @@ def _matches_label(name: str, label: str) -> bool:
 
 def _find_spelling(label: str, text: str, *, min_length: int) -> str:
     """Find the label as text writes it: "Harbor & Vale" for harborvale."""
-    characters = _compact(label)
+    characters = _compact_name(label)
     if len(characters) < min_length:
         return ""
     pattern = re.compile(rf"(?<![\w/.@#]){'(?: & |[ .&’-])?'.join(characters)}\b", re.IGNORECASE)

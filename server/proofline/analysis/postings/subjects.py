@@ -89,7 +89,7 @@ def _find_mentions(text: str) -> list[_Mention]:
     for cue in (_CUE, _EXAMPLE_CUE, _ACTIVITY_CUE):
         for match in cue.finditer(text):
             for phrase in _find_phrases(text, match.end(), cue, mentions):
-                if _is_concrete(phrase.term) and not _overlaps(phrase, mentions):
+                if _is_concrete(phrase.term) and not _overlaps_any_mention(phrase, mentions):
                     mentions.append(phrase)
     return sorted(mentions)
 
@@ -103,7 +103,7 @@ def _find_shortened_terms(text: str, mentions: list[_Mention]) -> list[_Mention]
         terms = [
             item.term for item in find_skills(candidate) if item.end - item.start == len(candidate)
         ]
-        if terms and not _overlaps(word, mentions):
+        if terms and not _overlaps_any_mention(word, mentions):
             shortened.append(word._replace(term=terms[0]))
     return shortened
 
@@ -130,7 +130,7 @@ def _find_phrases(
         return names
     if cue is _ACTIVITY_CUE or phrase.term.partition(" ")[0].endswith("ing"):
         return [phrase]
-    if "," in phrase.term or _overlaps(phrase, mentions) or len(names) > 1:
+    if "," in phrase.term or _overlaps_any_mention(phrase, mentions) or len(names) > 1:
         # In "data quality, governance and lineage" a single word makes no sense by itself.
         min_word_count = 1 if _DISJUNCTION.search(phrase.term) else 2
         return [
@@ -142,7 +142,7 @@ def _find_phrases(
     return [phrase]
 
 
-def _overlaps(candidate: _Mention, mentions: list[_Mention]) -> bool:
+def _overlaps_any_mention(candidate: _Mention, mentions: list[_Mention]) -> bool:
     return any(other.start < candidate.end and candidate.start < other.end for other in mentions)
 
 

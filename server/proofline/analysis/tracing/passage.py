@@ -12,7 +12,7 @@ from proofline.analysis.tracing.tokens import (
     find_token_spans,
     fold_characters,
     parse_token,
-    tokenize,
+    tokenize_text,
 )
 from proofline.analysis.tracing.vocabulary import (
     Group,
@@ -218,7 +218,7 @@ class Passage:
 
 @lru_cache(maxsize=4096)
 def _get_phrase_stems(phrase: str) -> tuple[str, ...]:
-    return tuple(token.stem for token in tokenize(fold_characters(phrase)))
+    return tuple(token.stem for token in tokenize_text(fold_characters(phrase)))
 
 
 @lru_cache(maxsize=256)

@@ -50,7 +50,7 @@ def find_token_spans(text: str) -> list[tuple[int, int]]:
     return [match.span() for match in _TOKEN.finditer(text)]
 
 
-def tokenize(text: str) -> list[Token]:
+def tokenize_text(text: str) -> list[Token]:
     return list(map(parse_token, _TOKEN.findall(text)))
 
 

@@ -7,7 +7,7 @@ from itertools import pairwise
 from typing import NamedTuple
 
 from proofline.analysis.tracing.data_files import read_data_file, read_table, split_phrases
-from proofline.analysis.tracing.tokens import tokenize
+from proofline.analysis.tracing.tokens import tokenize_text
 
 _INFLECTED_TABLES = ("abbreviations", "synonyms", "implications", "opposites", "inverse_metrics")
 
@@ -65,7 +65,7 @@ def find_phrase_mentions(words: tuple[str, ...], stems: tuple[str, ...]) -> Iter
 def get_abbreviation_stems(row: int) -> frozenset[str]:
     """Return the stems of all spellings in a row of the abbreviations table."""
     (phrases,) = read_table("abbreviations")[row]
-    return frozenset(token.stem for phrase in phrases for token in tokenize(phrase))
+    return frozenset(token.stem for phrase in phrases for token in tokenize_text(phrase))
 
 
 def _read_phrases() -> Iterator[tuple[str | Group, str]]:
@@ -84,7 +84,7 @@ def _load_index() -> _Index:
     index = _Index(defaultdict(list), defaultdict(list))
     for source, phrase in _read_phrases():
         is_inflected = phrase.endswith("*")
-        keys = tuple(token.stem if is_inflected else token.word for token in tokenize(phrase))
+        keys = tuple(token.stem if is_inflected else token.word for token in tokenize_text(phrase))
         entries = (index.entries_by_stems if is_inflected else index.entries_by_words)[keys[:2]]
         if _Entry(source, keys) not in entries:
             entries.append(_Entry(source, keys))

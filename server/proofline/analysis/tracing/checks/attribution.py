@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from proofline.analysis.tracing.context import CheckContext
 from proofline.analysis.tracing.models import Finding
 from proofline.analysis.tracing.passage import Passage, parse_passage
-from proofline.analysis.tracing.tokens import fold_characters, tokenize
+from proofline.analysis.tracing.tokens import fold_characters, tokenize_text
 
 _MOVED_RESULT = "“{text}” is from your time at {fact_text}."
 _MIN_DISTINCTIVE_WORD_COUNT = 2
@@ -77,7 +77,7 @@ def _find_employer_mentions(context: CheckContext, employers: list[str]) -> dict
     """Return the employer that each token names, by a word that no other employer has."""
     line = context.line
     words_by_employer = {
-        employer: {token.word for token in tokenize(fold_characters(employer))}
+        employer: {token.word for token in tokenize_text(fold_characters(employer))}
         for employer in employers
     }
     employer_by_index = {}
@@ -109,7 +109,7 @@ def _find_distinctive_indexes(context: CheckContext, employers: list[str]) -> di
     """Return, for each employer, the tokens of the line that only its facts have."""
     owners_by_stem: dict[str, set[str | None]] = {}
     for fact in context.facts:
-        for token in tokenize(fold_characters(fact.text)):
+        for token in tokenize_text(fold_characters(fact.text)):
             owners_by_stem.setdefault(token.stem, set()).add(fact.employer)
     line = context.line
     return {

@@ -26,7 +26,7 @@ def check_statements(context: CheckContext) -> Iterator[Finding]:
         novel_indexes = list(filter(context.is_novel, indexes))
         if not novel_indexes:
             continue
-        weight = _weigh(line, novel_indexes)
+        weight = _sum_word_weights(line, novel_indexes)
         if not context.facts:
             is_past = any(line.tokens[index].is_past_form for index in indexes)
             is_own_past = is_past and any(line.is_listed(i, "first_person") for i in indexes)
@@ -42,7 +42,7 @@ def check_statements(context: CheckContext) -> Iterator[Finding]:
             )
 
 
-def _weigh(line: Passage, indexes: list[int]) -> float:
+def _sum_word_weights(line: Passage, indexes: list[int]) -> float:
     return sum(
         _VERB_WEIGHT if token.is_verb_form or token.word.endswith("ly") else 1
         for token in (line.tokens[index] for index in indexes)
