@@ -3,6 +3,7 @@
 from proofline.analysis.resumes.contact import EMAIL_PATTERN, parse_contact
 from proofline.analysis.resumes.entries import build_entries
 from proofline.analysis.resumes.grouping import Entry
+from proofline.analysis.resumes.headings import SUBHEADING_PATTERN
 from proofline.analysis.resumes.lines import Line
 from proofline.analysis.resumes.models import JobKind, ParsedEducation, ParsedJob, ParsedResume
 from proofline.analysis.resumes.roles import score_education_words, score_job_words
@@ -126,8 +127,10 @@ def _list_unused_dates(entry: Entry) -> list[str]:
 
 
 def _is_unmarked_bullet(line: Line, section_has_markers: bool) -> bool:
+    if line.text.endswith(":"):
+        return False
     if starts_with_action_verb(line.text):
-        return True
+        return len(line.text.split()) > 2 or not SUBHEADING_PATTERN.match(line.text)
     is_label = ":" in line.text[:25]
     is_description = line.style.is_italic or section_has_markers
     return not is_label and not is_description and len(line.text.split()) > MAX_LIST_ITEM_WORD_COUNT

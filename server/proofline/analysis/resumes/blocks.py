@@ -52,8 +52,8 @@ def split_blocks(lines: list[Line], score_words: WordScorer) -> list[Block]:
     for source_line in _unmark_headers(lines, score_words):
         for line in _split_mixed_line(source_line, score_words):
             block = blocks[-1]
-            follows_dates = _ends_with_dates(block, line.style in location_styles)
-            headers = _read_headers(line, score_words, follows_dates=follows_dates)
+            expects_location = _expects_location(block, line.style in location_styles)
+            headers = _read_headers(line, score_words, expects_location=expects_location)
             if not headers:
                 block.body.append(line)
             elif block.body and _has_only_details(headers) and _lacks(block, headers[0]):
@@ -68,12 +68,15 @@ def split_blocks(lines: list[Line], score_words: WordScorer) -> list[Block]:
     return [block for block in blocks if block.headers or block.body]
 
 
-def _ends_with_dates(block: Block, has_location_lines: bool) -> bool:
-    """Whether the next line is where `block`'s location is expected: below its dates."""
+def _expects_location(block: Block, has_location_lines: bool) -> bool:
+    """Whether the next line is where `block`'s location is expected: below dates or names."""
     if block.body or not block.headers:
         return False
     last = block.headers[-1]
-    if last.texts:
+    has_two_bare_names = len(block.headers) > 1 and not any(
+        header.dates or header.location for header in block.headers[-2:]
+    )
+    if last.texts and not has_two_bare_names:
         return has_location_lines and last.dates is not None and last.location is None
     return len(block.headers) > 1
 
@@ -156,11 +159,11 @@ def _is_bulleted_header(line: Line, score_words: WordScorer) -> bool:
     return is_aligned and (line.style.is_bold or (is_role and is_range))
 
 
-def _read_headers(line: Line, score_words: WordScorer, *, follows_dates: bool) -> list[Header]:
+def _read_headers(line: Line, score_words: WordScorer, *, expects_location: bool) -> list[Header]:
     """Return the headers in `line`, or none if it is body text."""
     if line.is_bullet or len(line.text) > MAX_HEADER_LENGTH or LINK_PATTERN.fullmatch(line.text):
         return []
-    headers = split_headers(line, follows_dates=follows_dates)
+    headers = split_headers(line, expects_location=expects_location)
     for header in headers:
         _extract_restyled_descriptions(header)
     first_text = next((text for header in headers for text in header.texts), None)

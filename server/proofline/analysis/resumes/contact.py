@@ -17,7 +17,8 @@ from proofline.analysis.resumes.vocabulary import (
 
 EMAIL_PATTERN = re.compile(r"(?<![\w.+'-])\w[\w.+'-]{0,63}@[\w-]+(?:\.[\w-]+)+")
 PHONE_PATTERN = re.compile(
-    r"(?<![\w/.])(?:\(\+\d{1,3}\) ?|\+ ?)?\(?\d(?:[ ().–‑‐-]{0,3}\d){7,14}(?![\d/@])"
+    r"(?<![\w/.])(?:\(\+\d{1,3}\) ?|\+ ?)?"
+    r"(?:\d{3}/(?=\d{3}\D))?\(?\d(?:[ ().–‑‐-]{0,3}\d){6,14}(?![\d/@])"
 )
 POSTAL_CODE_END_PATTERN = re.compile(r"(?<=[A-Z]{2} \d{5}) (?=[\d(+-])")
 YEARS_PATTERN = re.compile(r"(?:\D*(?:\d\d\D)?(?:19|20)\d\d(?:\D\d\d)?){2}")
@@ -107,7 +108,7 @@ def _extract_details(line: Line, contact: ParsedContact) -> list[Line]:
 
 def _is_phone(text: str) -> bool:
     digit_count = sum(char.isdigit() for char in text)
-    is_long_enough = digit_count >= MIN_LOCAL_PHONE_DIGIT_COUNT or "+" in text
+    is_long_enough = digit_count >= MIN_LOCAL_PHONE_DIGIT_COUNT or ("+" in text and digit_count > 7)
     return is_long_enough and not YEARS_PATTERN.fullmatch(text)
 
 

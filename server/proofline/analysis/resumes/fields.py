@@ -29,7 +29,6 @@ FIELD_SEPARATOR_PATTERN = re.compile(r"\t| ?[|│¦] ?| [·•∙●▪◆⋅@] 
 EDGE_PUNCTUATION = " \t,;:|·•-–—/"
 DATE_BOUNDARY_CHARACTERS = "\t,;:|·•()[]-–—."
 DESCRIPTION_START_PATTERN = re.compile(r" \(| [-–—] |[–—]|: |, ")
-LEADER_PATTERN = re.compile(r"[._…]{3,}$")
 LOCATION_LABEL = "Location: "
 MAX_GROUP_WORD_COUNT = 4
 
@@ -47,11 +46,11 @@ class Header:
     prose: list[Line] = field(default_factory=list)
 
 
-def split_headers(line: Line, *, follows_dates: bool = False) -> list[Header]:
+def split_headers(line: Line, *, expects_location: bool = False) -> list[Header]:
     """Return one header per date range in `line`, as in 'Associate (2021), Analyst (2019)'."""
     date_ranges = [dates for dates in find_date_ranges(line.text) if _is_field(dates, line.text)]
     if len(date_ranges) <= 1:
-        return [_build_header(line, date_ranges[0] if date_ranges else None, follows_dates)]
+        return [_build_header(line, date_ranges[0] if date_ranges else None, expects_location)]
     boundaries = [0, *(dates.end_index for dates in date_ranges[:-1]), len(line.text)]
     parts = [line.slice_text(start, end) for start, end in pairwise(boundaries)]
     return [_build_header(part, next(iter(find_date_ranges(part.text)), None)) for part in parts]
@@ -69,16 +68,16 @@ def _is_field(dates: DateRange, text: str) -> bool:
     is_bare_year = dates.end_index - dates.start_index == 4
     if is_bare_year:
         return not after or (not before and after[0].isupper())
-    return is_delimited_after or not after[0].islower()
+    return is_delimited_after or not after.partition(" ")[0].islower()
 
 
-def _build_header(line: Line, dates: DateRange | None, follows_dates: bool = False) -> Header:
+def _build_header(line: Line, dates: DateRange | None, expects_location: bool = False) -> Header:
     header = Header(line, dates=dates)
     parts = [line]
     if dates:
         parts = [line.slice_text(0, dates.start_index), line.slice_text(dates.end_index)]
     cells = [_remove_location_label(cell) for part in parts for cell in _split_cells(part)]
-    is_location_line = follows_dates and all(
+    is_location_line = expects_location and all(
         not cell.style.is_bold and is_location(cell.text) for cell in cells
     )
     for index, cell in enumerate(cells):
@@ -136,7 +135,7 @@ def _ends_with_location(text: str) -> bool:
 
 def trim_field(line: Line) -> Line:
     """Remove the separators and unmatched brackets that splitting leaves around a field."""
-    text = LEADER_PATTERN.sub("", line.text)
+    text = line.text
     end = len(text.rstrip(EDGE_PUNCTUATION + "(["))
     start = len(text) - len(text.lstrip(EDGE_PUNCTUATION + ")]"))
     if text[start : start + 2] == ". ":

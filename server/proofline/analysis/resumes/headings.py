@@ -23,7 +23,8 @@ OPEN_HEADING_PATTERN = re.compile(
 )
 SUBHEADING_PATTERN = re.compile(
     r"(?:key|select(?:ed)?|notable|representative|major|sample) (?!experience)"
-    r"|responsibilities|achievements|accomplishments|highlights",
+    r"|responsibilities|achievements|accomplishments|highlights"
+    r"|(?-i:[A-Z]\w+ (?:Transactions|Deals|Engagements)):?$",
     re.IGNORECASE,
 )
 # These make a section one of jobs, even beside 'leadership' or 'service'.

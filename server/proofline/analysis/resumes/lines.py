@@ -20,6 +20,7 @@ WORD_FOR_MAC_HYPHEN_PATTERN = re.compile("-\u00ad?\u2010")
 JOINERS = "\u200c\u200d"
 STRAY_JOINER_PATTERN = re.compile(rf"(?<![^\0-\x7f])[{JOINERS}]|[{JOINERS}](?![^\0-\x7f])")
 INVISIBLE_CATEGORIES = {"Cc", "Cf", "Cs", "Cn"}
+TAB_LEADER_PATTERN = re.compile(r"[._…]{5,}|…{3,}")
 GLYPH_MARKERS = "•‣⁃∙◦▪▫■□●○◆◇◊❖♦►▸▹▶➢➣➤✓✔✦★⋄⚫⦁⬥⬩➜➔➝➞"
 # These also occur in text, so they are markers only before whitespace.
 TYPED_MARKERS = r"[-–—−‐*+>»›→·§Ø¨ü]|o(?=\s+[^a-z\s])|\(?\d{1,2}[.)](?=\s+[A-Z])"
@@ -104,6 +105,7 @@ def build_line(spans: Iterable[Span], *, is_bullet: bool = False) -> Line | None
     """Join `spans`, removing a leading bullet marker. Return None if they hold no word."""
     cleaned_spans = [Span(clean_text(span.text), span.style) for span in spans]
     text = "".join(span.text for span in cleaned_spans)
+    text = TAB_LEADER_PATTERN.sub(lambda leader: "\t" * len(leader[0]), text)
     styles = [span.style for span in cleaned_spans for _ in span.text]
     if not any(char.isalnum() for char in text):
         return None

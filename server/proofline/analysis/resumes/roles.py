@@ -27,6 +27,8 @@ FORMAT_WEIGHT = 0.9
 MAX_ACRONYM_LENGTH = 4
 # An organization's name usually contains none of the listed words, and a role usually does.
 UNKNOWN_WORDS_SCORE = -0.7
+# Capitals and a location suggest an organization, but only enough to break a tie.
+NAME_HINT_SCORE = -0.05
 PHRASE_SEPARATOR_PATTERN = re.compile(r",|\(|\)|/| [-–—] |[–—:;]| (?:of|for|to|in|at|and|&) ")
 GRADE_PATTERN = re.compile(r"i{1,3}|iv|v|l?\d")
 # From the most to the least reliable.
@@ -91,7 +93,8 @@ class FieldScorer:
         format_score = self._format_scores[_get_format(text, header), _is_uppercase(text)]
         if abs(word_score) >= CERTAIN_SCORE:
             return word_score + format_score * FORMAT_WEIGHT
-        return word_score / 2 + format_score + UNKNOWN_WORDS_SCORE
+        hint_count = (header.location is not None) + bool(_is_uppercase(text))
+        return word_score / 2 + format_score + UNKNOWN_WORDS_SCORE + hint_count * NAME_HINT_SCORE
 
 
 def _split_at_date_lines(headers: list[Header]) -> list[list[Header]]:

@@ -126,3 +126,29 @@ def test_degree_label_in_margin_is_not_part_of_school():
 
     education = resume.education[0]
     assert (education.school, education.degree) == ("Rice University", "BS in Physics")
+
+
+def test_dot_leader_separates_fields():
+    resume = parse_experience("Alder..........Austin, TX", "Analyst..........05/2019 – 06/2021")
+
+    assert list_headers(resume) == [("Alder", "Analyst", "2019-05", "2021-06")]
+
+
+def test_location_marks_employer_where_no_word_is_listed():
+    resume = parse_experience("Alder\tAustin, TX", "Winemaker\t2019 – 2021")
+
+    assert list_headers(resume) == [("Alder", "Winemaker", "2019", "2021")]
+
+
+def test_employer_in_lower_case_does_not_continue_a_short_bullet():
+    long_bullet = "• Negotiated the renewal of every supplier contract in the northern region"
+
+    resume = parse_experience(JOB, "birch Austin, TX", "Clerk 2017 – 2019", long_bullet)
+
+    assert [job.employer for job in resume.jobs] == ["Alder", "birch"]
+
+
+def test_reads_phone_with_slash_after_area_code():
+    resume = parse_resume_text(f"Maya Lee\n512/555-0149\nEXPERIENCE\n{JOB}")
+
+    assert resume.contact.phone == "512/555-0149"

@@ -68,11 +68,13 @@ def join_text_lines(rows: list[Line], *, may_be_wrapped: bool = True) -> list[Li
         if not _could_continue(first, last, row) or row.text in headings:
             return False
         needed_length = len(last.text) + len(row.text.split(" ")[0])
-        if _starts_in_lowercase(row) or _ends_mid_sentence(last):
+        is_full = needed_length > 0.85 * row_length and row_length <= MAX_ROW_LENGTH
+        # A name in lower case, as in 'adidas Portland, OR', does not continue a row with room.
+        is_located_name = not is_full and "," in row.text and _looks_like_entry_header(row)
+        if (_starts_in_lowercase(row) and not is_located_name) or _ends_mid_sentence(last):
             return first.is_bullet or (is_sentence_case(last.text) and needed_length > 40)
         if row.follows_blank_row:
             return False
-        is_full = needed_length > 0.85 * row_length and row_length <= MAX_ROW_LENGTH
         is_likely = is_hard_wrapped or not row.text[0].isalpha() or row.text.endswith(".")
         return may_be_wrapped and is_full and is_likely and _continues_full_row(first, last, row)
 
