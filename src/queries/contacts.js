@@ -17,10 +17,17 @@ function applyEdit(contacts, {contact, isDeletion}) {
   return isDeletion ? otherContacts : [...otherContacts, contact];
 }
 
+// A contact whose application is gone is deleted already.
+function ignoreNotFound(error) {
+  if (error.code !== 'not_found') {
+    throw error;
+  }
+}
+
 function sendEdit(api, {applicationId, contact, isDeletion}) {
   const {id: contactId, name, connection, contactedOn, replied} = contact;
   return isDeletion
-    ? api.deleteContact({applicationId, contactId})
+    ? api.deleteContact({applicationId, contactId}).catch(ignoreNotFound)
     : api.saveContact({applicationId, contactId, name, connection, contactedOn, replied});
 }
 

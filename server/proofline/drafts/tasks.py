@@ -3,7 +3,7 @@ from contextlib import suppress
 
 import structlog
 from kombu.exceptions import OperationalError as BrokerError
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from proofline.core.clock import get_current_time
 from proofline.core.errors import NotFoundError, UnauthorizedError
@@ -44,8 +44,7 @@ def generate_draft(runtime: Runtime, *, user_id: str, draft_id: str) -> None:
     written = asyncio.run(write_documents(runtime.integrations.llm, draft_input))
 
     with runtime.sessions.begin() as session:
-        draft = lock_draft(session, user_id=user_id, draft_id=draft_id)
-        draft.step = DraftStep.CHECKING
+        session.execute(update(Draft).filter_by(id=draft_id).values(step=DraftStep.CHECKING))
     publish_progress(runtime, draft_id=draft_id)
     asyncio.run(verify_documents(runtime.integrations.llm, draft_input, written))
 

@@ -21,11 +21,15 @@ function ContactLogHost() {
   );
 }
 
-function renderLog({isOnline = true, saveContact = async () => ({})} = {}) {
+function renderLog({
+  isOnline = true,
+  saveContact = async () => ({}),
+  deleteContact = async () => {},
+} = {}) {
   return renderScreen(ContactLogHost, {
     isOnline,
     cache: [[getApplicationQueryKey(application.id), application]],
-    api: {saveContact, deleteContact: async () => ''},
+    api: {saveContact, deleteContact},
   });
 }
 
@@ -114,6 +118,15 @@ test('a deleted contact leaves the log', async () => {
   await pressAndSettle('Delete contact');
 
   expect(screen.queryByText('Lena Sato')).toBeNull();
+});
+
+test('a deletion under a deleted application is not reported', async () => {
+  renderLog({deleteContact: () => Promise.reject(new ApiError({code: 'not_found', status: 404}))});
+  await pressAndSettle(/^Lena Sato,/);
+
+  await pressAndSettle('Delete contact');
+
+  expect(screen.queryByText(/Lena Sato at Northwind/)).toBeNull();
 });
 
 test('a deletion can be undone', async () => {
