@@ -416,6 +416,7 @@ def upgrade() -> None:
         sa.Column("instruction", sa.Text(), nullable=True),
         sa.Column("letter_date", sa.Date(), nullable=False),
         sa.Column("snapshot", sa.JSON(), nullable=True),
+        sa.Column("needs_recheck", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("starts_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("deadline_at", mysql.DATETIME(fsp=6), nullable=False),

@@ -3,15 +3,17 @@
 from dataclasses import dataclass
 from functools import cached_property
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import Select, select
+from sqlalchemy.orm import Session, aliased
 
+from proofline.core.errors import NotFoundError
 from proofline.drafts.line_state import is_in_layout, is_pending_change, needs_check
 from proofline.drafts.snapshot import Snapshot
 from proofline.models.applications import EDITABLE_STAGES, Application, Stage
-from proofline.models.drafts import ACTIVE_STATUSES, Draft, DraftLine, Section
+from proofline.models.drafts import ACTIVE_STATUSES, Draft, DraftLine, DraftStatus, Section
 from proofline.models.postings import Posting
-from proofline.models.queries import get_owned_row
+
+_LATEST_DRAFT = aliased(Draft)
 
 
 @dataclass
@@ -54,16 +56,24 @@ def load_lines(session: Session, *, draft_id: str) -> list[DraftLine]:
     return list(session.scalars(query))
 
 
-def load_draft_context(session: Session, *, user_id: str, draft_id: str) -> DraftContext:
-    draft = get_owned_row(session, Draft, user_id=user_id, row_id=draft_id)
-    application = get_owned_row(session, Application, user_id=user_id, row_id=draft.application_id)
-    return DraftContext(
-        draft=draft,
-        application=application,
-        posting=session.get_one(Posting, application.posting_id),
-        lines=load_lines(session, draft_id=draft_id),
-        latest_draft=session.get_one(Draft, application.latest_draft_id),
+def select_context_rows() -> Select[Draft, Application, Posting, Draft]:
+    """Select each draft with its application, its posting and the application's latest draft."""
+    return (
+        select(Draft, Application, Posting, _LATEST_DRAFT)
+        .join(Application, Application.id == Draft.application_id)
+        .join(Posting, Posting.id == Application.posting_id)
+        .join(_LATEST_DRAFT, _LATEST_DRAFT.id == Application.latest_draft_id)
     )
+
+
+def load_draft_context(session: Session, *, user_id: str, draft_id: str) -> DraftContext:
+    query = select_context_rows().where(Draft.id == draft_id, Draft.user_id == user_id)
+    row = session.execute(query).first()
+    if row is None:
+        raise NotFoundError("Draft")
+    draft, application, posting, latest_draft = row
+    lines = load_lines(session, draft_id=draft_id) if draft.status == DraftStatus.READY else []
+    return DraftContext(draft, application, posting, lines, latest_draft)
 
 
 def refresh_review_state(context: DraftContext) -> None:

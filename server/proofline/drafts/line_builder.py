@@ -1,7 +1,6 @@
-"""Turns the model's answers into checked lines. Headings never come from an answer."""
+"""Turns the model's answers into unchecked lines. Headings never come from an answer."""
 
 from proofline.drafts.answers import BulletChange, LetterAnswer, ResumeAnswer, WrittenLine
-from proofline.drafts.findings import check_new_text
 from proofline.drafts.payloads import References
 from proofline.drafts.snapshot import Snapshot, SnapshotFact
 from proofline.models.drafts import ChangeType, Decision, DraftLine, Section
@@ -51,6 +50,8 @@ class LineBuilder:
             reason="",
             fact_ids=[fact.id],
             findings=[],
+            paragraph_index=0,
+            decision=Decision.PENDING,
         )
         if change and change.action == "remove":
             line.change_type, line.new_text, line.reason = ChangeType.REMOVED, "", change.reason
@@ -58,7 +59,7 @@ class LineBuilder:
             line.change_type = ChangeType.REWORDED
             line.new_text, line.reason = change.text, change.reason
             line.fact_ids = self._references.get_ids([change.fact, *change.cites])
-        return self._finish_line(line)
+        return line
 
     def _build_addition(self, addition: WrittenLine, entry_id: str) -> DraftLine:
         known_id = entry_id if entry_id in self._snapshot.entries_by_id else None
@@ -73,7 +74,7 @@ class LineBuilder:
         entry_id: str | None = None,
         paragraph_index: int = 0,
     ) -> DraftLine:
-        line = DraftLine(
+        return DraftLine(
             section=section,
             entry_id=entry_id,
             change_type=ChangeType.ADDED,
@@ -81,11 +82,6 @@ class LineBuilder:
             reason=written.reason,
             fact_ids=self._references.get_ids(written.cites),
             findings=[],
+            paragraph_index=paragraph_index,
+            decision=Decision.PENDING,
         )
-        return self._finish_line(line, paragraph_index=paragraph_index)
-
-    def _finish_line(self, line: DraftLine, *, paragraph_index: int = 0) -> DraftLine:
-        line.paragraph_index = paragraph_index
-        line.decision = Decision.PENDING
-        line.findings = check_new_text(self._snapshot, line)
-        return line

@@ -50,9 +50,9 @@ def build_note(
 ) -> OutreachNote:
     if len(text) > budget or text.count(SLOTS[connection]) != 1:
         text, cited_ids = _STANDARD_NOTES[connection].format(company=snapshot.company), []
-    note = OutreachNote(connection=connection, text=text, fact_ids=cited_ids, is_edited=False)
-    note.findings = check_text(snapshot, text, kind=LineKind.outreach_note, cited_ids=cited_ids)
-    return note
+    return OutreachNote(
+        connection=connection, text=text, fact_ids=cited_ids, findings=[], is_edited=False
+    )
 
 
 def check_note_text(snapshot: Snapshot, note: OutreachNote, *, text: str) -> list[StoredFinding]:

@@ -1,29 +1,30 @@
 """Keeps drafts that are not yet applied true to the fact base."""
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import Session
 
-from proofline.drafts.context import DraftContext, refresh_review_state
+from proofline.drafts.context import DraftContext, refresh_review_state, select_context_rows
 from proofline.drafts.findings import check_edited_text, check_new_text, resolve_citations
 from proofline.drafts.line_state import get_current_findings
 from proofline.drafts.notes import check_note_text
 from proofline.drafts.snapshot import Snapshot, create_snapshot
 from proofline.facts.fact_base import load_fact_base
 from proofline.models.applications import EDITABLE_STAGES, Application, OutreachNote
-from proofline.models.drafts import ChangeType, Decision, Draft, DraftLine
+from proofline.models.drafts import ChangeType, Decision, Draft, DraftLine, DraftStatus
 from proofline.models.postings import Posting
 
 
 def recheck_drafts(session: Session, *, user_id: str, posting_id: str | None = None) -> None:
     """Apply changed facts and postings to editable drafts. The caller holds the user lock."""
     session.flush()
-    latest_draft = aliased(Draft)
-    query = (
-        select(Draft, Application, Posting, latest_draft)
-        .join(Application, Application.ready_draft_id == Draft.id)
-        .join(Posting, Posting.id == Application.posting_id)
-        .join(latest_draft, latest_draft.id == Application.latest_draft_id)
-        .where(Application.user_id == user_id, Application.stage.in_(EDITABLE_STAGES))
+    for draft in session.scalars(
+        select(Draft).filter_by(user_id=user_id, status=DraftStatus.RUNNING)
+    ):
+        draft.needs_recheck = True
+    query = select_context_rows().where(
+        Application.user_id == user_id,
+        Application.ready_draft_id == Draft.id,
+        Application.stage.in_(EDITABLE_STAGES),
     )
     if posting_id:
         query = query.where(Posting.id == posting_id)

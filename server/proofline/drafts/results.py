@@ -66,8 +66,8 @@ def store_result(
     context = DraftContext(draft, application, draft_input.posting, lines, latest_draft=draft)
     context.set_snapshot(draft_input.snapshot)
     refresh_review_state(context)
-    # The user may have edited a fact while the model was writing.
-    recheck_drafts(session, user_id=user_id, posting_id=application.posting_id)
+    if draft.needs_recheck:
+        recheck_drafts(session, user_id=user_id, posting_id=application.posting_id)
 
 
 def _store_notes(session: Session, *, application: Application, notes: list[OutreachNote]) -> None:

@@ -11,7 +11,7 @@ from proofline.core.task_queue import Task
 from proofline.drafts.lifecycle import end_draft, lock_draft
 from proofline.drafts.progress import publish_progress
 from proofline.drafts.results import claim_draft, store_result
-from proofline.drafts.writer import verify_documents, write_documents
+from proofline.drafts.writer import check_documents, write_documents
 from proofline.integrations.llm import ModelError
 from proofline.models.drafts import ACTIVE_STATUSES, Draft, DraftStatus, DraftStep
 from proofline.runtime import Runtime
@@ -46,7 +46,7 @@ def generate_draft(runtime: Runtime, *, user_id: str, draft_id: str) -> None:
     with runtime.sessions.begin() as session:
         session.execute(update(Draft).filter_by(id=draft_id).values(step=DraftStep.CHECKING))
     publish_progress(runtime, draft_id=draft_id)
-    asyncio.run(verify_documents(runtime.integrations.llm, draft_input, written))
+    asyncio.run(check_documents(runtime.integrations.llm, draft_input, written))
 
     with runtime.sessions.begin() as session:
         store_result(

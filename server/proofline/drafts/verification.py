@@ -19,14 +19,8 @@ Verifiable = DraftLine | OutreachNote
 
 
 def select_verifiable(lines: list[DraftLine], notes: list[OutreachNote]) -> list[Verifiable]:
-    """Return the written text that has no definite finding, since no verdict can clear one."""
     written_types = (ChangeType.REWORDED, ChangeType.ADDED)
-    items: list[Verifiable] = [line for line in lines if line.change_type in written_types]
-    return [
-        item
-        for item in [*items, *notes]
-        if not any(finding["is_definite"] for finding in item.findings)
-    ]
+    return [*(line for line in lines if line.change_type in written_types), *notes]
 
 
 def _get_written_text(item: Verifiable) -> str:
@@ -51,10 +45,11 @@ def build_verification_payload(snapshot: Snapshot, items: list[Verifiable]) -> d
 
 
 def apply_verdicts(snapshot: Snapshot, items: list[Verifiable], answer: VerificationAnswer) -> None:
-    """Clear or flag each item. An item without a verdict keeps its findings."""
+    """Clear or flag each item. One with a definite finding, or no verdict, keeps its findings."""
     verdicts = {verdict.line: verdict for verdict in answer.verdicts}
     for number, item in enumerate(items, 1):
-        if verdict := verdicts.get(number):
+        verdict = verdicts.get(number)
+        if verdict and not any(finding["is_definite"] for finding in item.findings):
             item.findings = (
                 [] if verdict.is_supported else [_build_finding(snapshot, item, verdict)]
             )

@@ -1,6 +1,7 @@
 """The two model rounds of a draft. Nothing here touches the database."""
 
 import asyncio
+import threading
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache
@@ -8,9 +9,11 @@ from importlib.resources import files
 
 import structlog
 
+from proofline.analysis.tracing import LineKind
 from proofline.core.clock import get_current_time
 from proofline.drafts import payloads, verification
 from proofline.drafts.answers import LetterAnswer, ResumeAnswer, VerificationAnswer
+from proofline.drafts.findings import check_new_text, check_text
 from proofline.drafts.line_builder import LineBuilder
 from proofline.drafts.notes import build_note, get_note_budgets
 from proofline.drafts.snapshot import Snapshot
@@ -23,6 +26,8 @@ logger = structlog.get_logger()
 
 # Verification ends this long before the deadline, so that the draft can still be stored.
 _STORAGE_MARGIN = timedelta(seconds=3)
+# Threads share one core. Checking one draft at a time leaves the others a turn to call the model.
+_RULE_CHECK_LOCK = threading.Lock()
 
 
 @dataclass(frozen=True)
@@ -53,7 +58,7 @@ def _create_timeout(deadline_at: datetime) -> asyncio.Timeout:
 
 
 async def write_documents(llm: LlmClient, draft_input: DraftInput) -> WrittenDraft:
-    """Run round one and the rule checker. Raise ModelError or TimeoutError."""
+    """Run round one, whose result is unchecked. Raise ModelError or TimeoutError."""
     snapshot = draft_input.snapshot
     resume_payload = payloads.build_base_payload(snapshot, draft_input.posting)
     letter_payload = resume_payload | payloads.build_letter_fields(
@@ -116,17 +121,38 @@ def _build_written_draft(
     )
 
 
-async def verify_documents(llm: LlmClient, draft_input: DraftInput, written: WrittenDraft) -> None:
-    """Run round two. If it fails, uncertain findings stay flagged and the draft still arrives."""
+async def check_documents(llm: LlmClient, draft_input: DraftInput, written: WrittenDraft) -> None:
+    """Run the rule checker while round two is in flight, then apply its verdicts."""
+    snapshot = draft_input.snapshot
     items = verification.select_verifiable(written.lines, written.notes)
+    answer, _ = await asyncio.gather(
+        _request_verdicts(llm, draft_input, items),
+        asyncio.to_thread(_apply_rules, snapshot, written),
+    )
+    verification.apply_verdicts(snapshot, items, answer)
+
+
+def _apply_rules(snapshot: Snapshot, written: WrittenDraft) -> None:
+    with _RULE_CHECK_LOCK:
+        for line in written.lines:
+            line.findings = check_new_text(snapshot, line)
+        for note in written.notes:
+            note.findings = check_text(
+                snapshot, note.text, kind=LineKind.outreach_note, cited_ids=note.fact_ids
+            )
+
+
+async def _request_verdicts(
+    llm: LlmClient, draft_input: DraftInput, items: list[verification.Verifiable]
+) -> VerificationAnswer:
+    """Return no verdicts on failure, so that the draft arrives with its uncertain findings."""
     try:
         async with _create_timeout(draft_input.deadline_at - _STORAGE_MARGIN):
-            answer = await llm.request_answer(
+            return await llm.request_answer(
                 instructions=_load_prompt("verification"),
                 payload=verification.build_verification_payload(draft_input.snapshot, items),
                 answer_type=VerificationAnswer,
             )
     except (ModelError, TimeoutError) as error:
         logger.warning("verification_failed", cause=repr(error))
-    else:
-        verification.apply_verdicts(draft_input.snapshot, items, answer)
+        return VerificationAnswer(verdicts=[])

@@ -69,6 +69,8 @@ class Draft(ApplicationChild):
     instruction: Mapped[str | None]
     letter_date: Mapped[date]
     snapshot: Mapped[dict[str, Any] | None]
+    # True if a fact or the posting changed while the draft was running.
+    needs_recheck: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
     starts_at: Mapped[datetime]
     deadline_at: Mapped[datetime]

@@ -145,3 +145,11 @@ def test_overlong_note_gives_way_to_the_standard_note(client, runtime, fake_llm)
     generate_draft(client)
 
     assert list_notes(runtime)["alumni"].text.startswith("Hi [name], we both went to [school].")
+
+
+def test_verification_cannot_clear_a_definite_finding(flagged_draft, fake_llm):
+    (payload,) = fake_llm.list_payloads(VERIFICATION)
+    line = find_line(flagged_draft, ROUTES_FACT)
+
+    assert line["newText"] in [item["text"] for item in payload["lines"]]
+    assert line["traceStatus"] == "check_this"
