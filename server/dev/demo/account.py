@@ -95,7 +95,7 @@ def _add_applications(runtime: Runtime, *, user_id: str, count: int) -> None:
             request = DraftRequest(posting_id=posting.id, idempotency_key=generate_id())
             draft = lifecycle.create_draft(
                 session, runtime.settings, user_id=user_id, request=request
-            )
+            ).draft
         run_draft(runtime, user_id, draft.id)
         if stage != Stage.DRAFTED:
             today = get_current_time().date()

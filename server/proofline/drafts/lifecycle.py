@@ -9,7 +9,7 @@ from proofline.core.clock import get_current_time
 from proofline.core.errors import ConflictError, RateLimitedError
 from proofline.core.settings import Settings
 from proofline.credits.ledger import charge_credit, grant_credits
-from proofline.drafts.context import load_draft_context
+from proofline.drafts.context import DraftContext, load_draft_context
 from proofline.drafts.schemas import DraftRequest, RevisionRequest
 from proofline.models.accounts import User
 from proofline.models.applications import EDITABLE_STAGES, Application
@@ -28,14 +28,14 @@ _FAILED_DRAFT_WINDOW = timedelta(hours=1)
 
 def create_draft(
     session: Session, settings: Settings, *, user_id: str, request: DraftRequest
-) -> Draft:
+) -> DraftContext:
     """Write the application, the draft and the charge, or return the draft of a retried request."""
     user = lock_user(session, user_id=user_id)
     posting = get_owned_row(session, Posting, user_id=user_id, row_id=request.posting_id)
     if draft := _find_draft_by_key(session, user_id=user_id, key=request.idempotency_key):
-        application = session.get_one(Application, draft.application_id)
-        _require_same_request(not draft.is_revision and application.posting_id == posting.id)
-        return draft
+        context = load_draft_context(session, user_id=user_id, draft_id=draft.id)
+        _require_same_request(not draft.is_revision and context.posting.id == posting.id)
+        return context
     if not (posting.title and posting.company):
         raise ConflictError("posting_incomplete", "The posting has no title or no company.")
     _require_draftable_account(session, settings, user=user)
@@ -53,7 +53,7 @@ def create_draft(
     charge_credit(
         session, user_id=user_id, kind=CreditKind.DRAFT, ref=draft.id, detail=posting.company
     )
-    return draft
+    return DraftContext(draft, application, posting, lines=[], latest_draft=draft)
 
 
 def create_revision(

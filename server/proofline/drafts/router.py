@@ -21,9 +21,10 @@ router.include_router(progress.router)
 @router.post("/drafts")
 def create_draft(runtime: AppRuntime, user_id: CurrentUserId, body: DraftRequest) -> DraftResponse:
     with runtime.sessions.begin() as session:
-        draft = lifecycle.create_draft(session, runtime.settings, user_id=user_id, request=body)
-    enqueue_draft(runtime, draft)
-    return get_draft(runtime, user_id, draft.id)
+        context = lifecycle.create_draft(session, runtime.settings, user_id=user_id, request=body)
+    if enqueue_draft(runtime, context.draft):
+        return build_draft_response(context)
+    return get_draft(runtime, user_id, context.draft.id)
 
 
 @router.get("/drafts/{draft_id}")

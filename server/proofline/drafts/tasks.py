@@ -78,16 +78,19 @@ RUN_DRAFT = Task(run_draft, "drafts")
 FAIL_OVERDUE_DRAFTS = Task(fail_overdue_drafts, "drafts", interval_seconds=5)
 
 
-def enqueue_draft(runtime: Runtime, draft: Draft) -> None:
+def enqueue_draft(runtime: Runtime, draft: Draft) -> bool:
     """Schedule a committed draft for the end of its cancel window, or fail it if Redis is down.
 
-    A retried request enqueues again, which is harmless: only one task can claim the draft.
+    Return True if it was scheduled. A retried request enqueues again, which is harmless: only one
+    task can claim the draft.
     """
     if draft.status != DraftStatus.QUEUED:
-        return
+        return False
     delay_seconds = max(0, (draft.starts_at - get_current_time()).total_seconds())
     try:
         runtime.queue.enqueue_task(RUN_DRAFT, draft.user_id, draft.id, delay_seconds=delay_seconds)
     except BrokerError:
         logger.exception("enqueue_failed")
         fail_draft(runtime, user_id=draft.user_id, draft_id=draft.id)
+        return False
+    return True
