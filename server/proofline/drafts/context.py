@@ -6,7 +6,7 @@ from functools import cached_property
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, aliased
 
-from proofline.core.errors import NotFoundError
+from proofline.core.errors import ConflictError, NotFoundError
 from proofline.drafts.line_state import is_in_layout, is_pending_change, needs_check
 from proofline.drafts.snapshot import Snapshot
 from proofline.models.applications import EDITABLE_STAGES, Application, Stage
@@ -43,6 +43,10 @@ class DraftContext:
             and self.application.stage in EDITABLE_STAGES
             and self.latest_draft.status not in ACTIVE_STATUSES
         )
+
+    def require_editable(self) -> None:
+        if not self.is_editable:
+            raise ConflictError("draft_locked", "The draft is not ready, being revised or applied.")
 
     @property
     def layout_lines(self) -> list[DraftLine]:

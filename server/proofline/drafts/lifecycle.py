@@ -69,8 +69,7 @@ def create_revision(
         return draft
     if application.revisions_used >= MAX_REVISION_COUNT:
         raise ConflictError("revision_used", "The application's one revision is used.")
-    if not context.is_editable:
-        raise ConflictError("draft_locked", "The draft is not ready, being revised or applied.")
+    context.require_editable()
     _require_draftable_account(session, settings, user=user)
     return _add_draft(
         session,

@@ -11,7 +11,7 @@ def build_candidate(title="Product Manager", *, locations=("Seattle, WA",), skil
     return Candidate(title, "Northwind", f"https://jobs.example/{title}", locations, skills)
 
 
-def rank(candidates, *, title="Product manager", cities=("Seattle", "Remote")):
+def rank_for_targets(candidates, *, title="Product manager", cities=("Seattle", "Remote")):
     return rank_candidates(
         candidates,
         titles=[title],
@@ -21,7 +21,9 @@ def rank(candidates, *, title="Product manager", cities=("Seattle", "Remote")):
 
 
 def rank_titles(titles, **targets):
-    return [match.candidate.title for match in rank(map(build_candidate, titles), **targets)]
+    return [
+        match.candidate.title for match in rank_for_targets(map(build_candidate, titles), **targets)
+    ]
 
 
 def test_mba_roles_come_first_and_executive_or_unrelated_roles_last():
@@ -47,13 +49,16 @@ def test_a_level_that_the_target_names_is_not_ranked_last():
 def test_shared_skills_break_a_tie():
     with_skill = build_candidate("Product Manager, Payments", skills=["SQL"])
 
-    assert rank([build_candidate(), with_skill])[0].candidate == with_skill
+    assert rank_for_targets([build_candidate(), with_skill])[0].candidate == with_skill
 
 
 def test_internship_that_asks_for_an_mba_precedes_other_internships():
     for_mba = build_candidate("Product Intern", skills=["MBA"])
 
-    assert rank([build_candidate("Product Manager Intern"), for_mba])[0].candidate == for_mba
+    assert (
+        rank_for_targets([build_candidate("Product Manager Intern"), for_mba])[0].candidate
+        == for_mba
+    )
 
 
 def test_only_unrelated_roles_count_as_no_result():
@@ -65,7 +70,9 @@ def test_a_repeated_posting_is_listed_once():
 
 
 def test_the_target_city_is_shown_among_several_locations():
-    (match,) = rank([build_candidate(locations=["Austin, TX", "Redmond, WA", "Seattle, WA"])])
+    (match,) = rank_for_targets(
+        [build_candidate(locations=["Austin, TX", "Redmond, WA", "Seattle, WA"])]
+    )
 
     assert match.location.text == "Seattle, WA"
 
@@ -93,6 +100,6 @@ def test_the_target_city_is_shown_among_several_locations():
     ],
 )
 def test_reason_states_only_what_matched(candidate, expected):
-    (match,) = rank([candidate])
+    (match,) = rank_for_targets([candidate])
 
     assert build_reason(match, EMPLOYER_BY_SKILL) == expected

@@ -56,7 +56,11 @@ def split_blocks(lines: list[Line], score_words: WordScorer) -> list[Block]:
             headers = _read_headers(line, score_words, expects_location=expects_location)
             if not headers:
                 block.body.append(line)
-            elif block.body and _has_only_details(headers) and _lacks(block, headers[0]):
+            elif (
+                block.body
+                and _has_only_details(headers)
+                and _can_complete_header(block, headers[0])
+            ):
                 block.headers += headers
             elif not block.headers or _has_statement(block, has_markers):
                 blocks.append(Block(headers))
@@ -94,7 +98,7 @@ def _has_only_details(headers: list[Header]) -> bool:
     return not any(header.texts for header in headers)
 
 
-def _lacks(block: Block, details: Header) -> bool:
+def _can_complete_header(block: Block, details: Header) -> bool:
     """Whether a margin cell beside the first bullets completes `block`'s header."""
     if details.dates:
         return bool(block.headers) and not any(header.dates for header in block.headers)

@@ -30,7 +30,9 @@ def find_gutter(cells: list[Cell], previous_gutter: Gutter | None) -> Gutter | N
 
     A margin of dates or of section labels is not a column: it is read row by row with its text.
     """
-    if previous_gutter and not any(_crosses(cell, previous_gutter.x) for cell in cells[1:-1]):
+    if previous_gutter and not any(
+        _spans_position(cell, previous_gutter.x) for cell in cells[1:-1]
+    ):
         return Gutter(previous_gutter.x, -1e9, 1e9, previous_gutter.is_sidebar_left)
 
     left_counts = Counter(int(cell.left) for cell in cells)
@@ -51,7 +53,7 @@ def find_gutter(cells: list[Cell], previous_gutter: Gutter | None) -> Gutter | N
     return best_gutter
 
 
-def _crosses(cell: Cell, x: float) -> bool:
+def _spans_position(cell: Cell, x: float) -> bool:
     return cell.left < x < cell.right
 
 
@@ -60,7 +62,7 @@ def _find_uncrossed_range(cells: list[Cell], x: float) -> tuple[float, float]:
     best_range, best_count = (0.0, 0.0), 0
     top, count = -1e9, 0
     for cell in sorted(cells, key=lambda cell: cell.baseline):
-        if not _crosses(cell, x):
+        if not _spans_position(cell, x):
             count += 1
             continue
         if count > best_count:
